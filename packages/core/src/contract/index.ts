@@ -1,0 +1,5 @@
+export * from './labels';
+export * from './limits';
+export * from './sign-in';
+export * from './text';
+export * from './vocabulary';

@@ -1,0 +1,15 @@
+export const LIMITS = {
+  pageSize: 200,
+  routineItems: 100,
+  exerciseSec: 3600,
+  restSec: 600,
+  aliases: 20,
+  signInCodeDigits: 6,
+  chatMessagesPerWindow: 5,
+  chatWindowSec: 10,
+  generatedOptions: 3,
+  generationsPerDay: 10,
+  coachQuestionsPerDay: 30,
+  coachContextMessages: 20,
+  uploadBytes: 500 * 1024 * 1024,
+} as const;

@@ -1,0 +1,3 @@
+import { buildStale } from './lib/build-stale';
+
+if (!buildStale()) process.exit(1);
