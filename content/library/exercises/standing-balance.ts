@@ -1,0 +1,96 @@
+import { ANYWHERE, defineExercises, HOLD_SUPPORT, SUPPORT_CAUTION } from './define';
+
+export const standingBalance = defineExercises({ category: 'balance', locations: ANYWHERE }, [
+  {
+    slug: 'standing-weight-shifts',
+    title: 'Standing Weight Shifts',
+    aliases: ['side-to-side sway', 'fall prevention'],
+    steps: [
+      HOLD_SUPPORT,
+      'Set your feet wider than your hips.',
+      'Shift your weight over one foot until the other heel lifts.',
+      'Pause, and change sides each time.',
+    ],
+    easier_way: 'Keep both feet flat.',
+    caution: SUPPORT_CAUTION,
+  },
+  {
+    slug: 'one-leg-stand',
+    title: 'One-Leg Stand',
+    aliases: ['single-leg balance', 'flamingo', 'stork', 'fall prevention'],
+    steps: [
+      HOLD_SUPPORT,
+      'Lift one foot behind you and hold for 10 seconds, hips level.',
+      'Set it down and change legs.',
+      'As the weeks go by, try one hand, then one finger.',
+    ],
+    easier_way: 'Keep the toes of the lifted foot on the floor.',
+    caution: SUPPORT_CAUTION,
+  },
+  {
+    slug: 'heel-to-toe-stand',
+    title: 'Heel-to-Toe Stand',
+    aliases: ['tandem stance', 'tightrope', 'fall prevention'],
+    steps: [
+      'Stand side-on to a counter or fixed rail, with one hand on it.',
+      'Put one foot straight in front of the other, heel to toe.',
+      'Look ahead and hold for 10 seconds.',
+      'Step back, and change feet.',
+    ],
+    easier_way: 'Put the front foot a little to the side.',
+    caution: SUPPORT_CAUTION,
+  },
+  {
+    slug: 'sideways-walk',
+    title: 'Sideways Walk',
+    aliases: ['side steps', 'crab walk', 'fall prevention'],
+    steps: [
+      'Face a counter or fixed rail and rest your hands on it.',
+      'Step to the side, then bring the other foot to join it.',
+      'Take two steps one way and two back, sliding your hands along.',
+      'Keep your toes pointing forward.',
+    ],
+    easier_way: 'Take one small step each way.',
+    caution: SUPPORT_CAUTION,
+  },
+  {
+    slug: 'heel-toe-rocks',
+    title: 'Heel and Toe Rocks',
+    aliases: ['toe raises', 'ankle rocking', 'shins', 'fall prevention'],
+    steps: [
+      HOLD_SUPPORT,
+      'Rise onto the balls of your feet, then lower.',
+      'Lift your toes to stand on your heels, then lower.',
+      'Stay tall, without pushing your hips back.',
+    ],
+    easier_way: 'Lift the toes of one foot at a time.',
+    caution: SUPPORT_CAUTION,
+  },
+  {
+    slug: 'clock-taps',
+    title: 'Clock Taps',
+    aliases: ['three-way toe taps', 'star taps', 'fall prevention'],
+    steps: [
+      HOLD_SUPPORT,
+      'Stand on one leg, knee soft.',
+      'Tap the other foot to the front, to the side and behind you.',
+      'Set it down and change legs.',
+    ],
+    easier_way: 'Keep the taps close, and rest between them.',
+    caution: SUPPORT_CAUTION,
+  },
+  {
+    slug: 'slow-march',
+    title: 'Slow-Motion March',
+    aliases: ['high knees', 'knee lift and hold', 'fall prevention'],
+    difficulty: 'moderate',
+    steps: [
+      'Stand side-on to a counter or fixed rail, with one hand on it.',
+      'Slowly lift one knee toward hip height.',
+      'Stay tall for a count of two, then lower it.',
+      'Change legs each time.',
+    ],
+    easier_way: 'Lift your foot only an inch or two.',
+    caution: SUPPORT_CAUTION,
+  },
+]);
