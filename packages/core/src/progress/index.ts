@@ -1,0 +1,4 @@
+export * from './calendar';
+export * from './history';
+export * from './milestones';
+export * from './session-rules';
