@@ -35,6 +35,7 @@ export default defineConfig([
     ignores: [...TESTS, 'packages/core/src/schemas/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  { files: ['apps/mobile/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbidImports(

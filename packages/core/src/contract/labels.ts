@@ -1,4 +1,4 @@
-import type { Category, Difficulty, Equipment, Goal, Location, VideoKind } from './vocabulary';
+import type { Category, Difficulty, Equipment, Goal, Location, Situation, VideoKind } from './vocabulary';
 
 export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   bodyweight: 'Bodyweight only',
@@ -38,6 +38,14 @@ export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
 export const VIDEO_KIND_LABELS: Record<VideoKind, string> = {
   filmed: 'Video demonstration',
   animated: 'Animated demonstration',
+};
+
+/** What to say when an answer is missing. */
+export const SITUATION_PROMPTS: Record<keyof Situation, string> = {
+  equipment: 'Choose at least one kind of equipment.',
+  session_minutes: 'Choose a session length.',
+  location: 'Choose a place.',
+  goals: 'Choose at least one goal.',
 };
 
 /** "45 sec", "2 min" or "1 min 30 sec". */

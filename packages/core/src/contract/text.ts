@@ -12,6 +12,8 @@ export const TEXT_RULES = {
   displayName: { label: 'Display name', min: 2, max: 30 },
   branch: { label: 'Branch of service', min: 0, max: 40 },
   password: { label: 'Password', min: 8, max: 128, verbatim: true },
+  /** At sign-in, a short password is simply a wrong one. */
+  passwordAttempt: { label: 'Password', min: 1, max: 128, verbatim: true },
   search: { label: 'Search', min: 0, max: 100 },
   title: { label: 'Title', min: 1, max: 100 },
   alias: { label: 'Alias', min: 1, max: 100 },

@@ -9,6 +9,7 @@ import {
   LOCATIONS,
   ROLES,
   SESSION_LENGTHS,
+  SITUATION_PROMPTS,
   TEXT_RULES,
 } from '../contract';
 import { checkedString, choices, id, text, timestamp } from './common';
@@ -16,8 +17,7 @@ import { checkedString, choices, id, text, timestamp } from './common';
 export const email = checkedString('E-mail address', emailProblem, cleanEmail);
 export const codeRequest = z.object({ email });
 export const verifyRequest = z.object({ email, code: checkedString('Code', codeProblem, cleanCode) });
-// A short password at sign-in is simply a wrong one.
-export const passwordSignIn = z.object({ email, password: text({ ...TEXT_RULES.password, min: 1 }) });
+export const passwordSignIn = z.object({ email, password: text(TEXT_RULES.passwordAttempt) });
 export const newPassword = z.object({ password: text(TEXT_RULES.password) });
 
 export const signInReply = z.object({
@@ -28,10 +28,10 @@ export const signInReply = z.object({
 });
 
 export const situation = z.object({
-  equipment: choices(EQUIPMENT).min(1, 'Choose at least one kind of equipment.'),
+  equipment: choices(EQUIPMENT).min(1, SITUATION_PROMPTS.equipment),
   session_minutes: z.literal(SESSION_LENGTHS),
   location: z.enum(LOCATIONS),
-  goals: choices(GOALS).min(1, 'Choose at least one goal.'),
+  goals: choices(GOALS).min(1, SITUATION_PROMPTS.goals),
 });
 
 /** Creating a profile needs the whole situation; after that, any fields may be sent. */

@@ -1,0 +1,5 @@
+export const queryKeys = {
+  profile: ['profile'],
+  catalogue: ['catalogue'],
+  personalRoutines: ['personal-routines'],
+} as const;

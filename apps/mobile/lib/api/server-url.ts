@@ -1,0 +1,8 @@
+import Constants from 'expo-constants';
+
+// In development the server runs on the computer that serves the bundle.
+const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+
+export const SERVER_URL: string = (
+  process.env.EXPO_PUBLIC_API_URL ?? `http://${developmentHost}:3000`
+).replace(/\/+$/, '');

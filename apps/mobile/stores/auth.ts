@@ -1,0 +1,46 @@
+import type { SignInReply } from '@veteran-fitness/core/schemas/account';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { secretStorage } from '@/lib/account/secret-storage';
+
+export interface Account {
+  token: string;
+  userId: string;
+  hasProfile: boolean;
+}
+
+interface AuthState {
+  /** False until the stored sign-in has been read. */
+  ready: boolean;
+  account: Account | null;
+}
+
+export const useAuth = create<AuthState>()(
+  persist((): AuthState => ({ ready: false, account: null }), {
+    name: 'account',
+    version: 1,
+    storage: createJSONStorage(() => secretStorage),
+    partialize: ({ account }) => ({ account }),
+    skipHydration: true,
+  }),
+);
+
+export async function restoreSignIn(): Promise<void> {
+  await useAuth.persist.rehydrate();
+  useAuth.setState({ ready: true });
+}
+
+export function acceptSignIn(reply: SignInReply): void {
+  useAuth.setState({
+    account: { token: reply.access_token, userId: reply.user_id, hasProfile: reply.profile_exists },
+  });
+}
+
+export function markOnboarded(): void {
+  useAuth.setState(({ account }) => ({ account: account && { ...account, hasProfile: true } }));
+}
+
+/** Forgets the token, which returns the app to Welcome. */
+export function signOutLocally(): void {
+  useAuth.setState({ account: null });
+}
