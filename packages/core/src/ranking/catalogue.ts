@@ -1,0 +1,145 @@
+import { CATEGORY_LABELS, EQUIPMENT_LABELS, type Category, type Gear } from '../contract';
+import type { Exercise, Routine, RoutineItem } from '../schemas/catalogue';
+import { once } from './once';
+import { resolveSteps, type ResolvedItems, type ResolvedRoutine, type Step } from './resolve';
+import { fold } from './spelling';
+import { BITS, exerciseTraits, traitsOf, type Traits } from './traits';
+import { indexWords, type WordIndex } from './word-index';
+
+/** An item with what ranking and filtering read from it, worked out once. */
+export interface Entry<Item> {
+  item: Item;
+  /** Its number in the search index. */
+  slot: number;
+  traits: Traits;
+  seconds: number;
+  level: number;
+  sortTitle: string;
+}
+
+export interface Shelf<Item> {
+  /** Gentler first, then by title and id: the part of the order that no situation changes. */
+  entries: Entry<Item>[];
+  indexes: (() => WordIndex)[];
+}
+
+/** Opaque outside this folder. It never changes, so it can be shared and used as a cache key. */
+export interface PreparedCatalogue {
+  exercises: Shelf<Exercise>;
+  routines: Shelf<ResolvedRoutine>;
+  exercisesById: ReadonlyMap<string, Exercise>;
+  routinesById: readonly ReadonlyMap<string, ResolvedRoutine>[];
+}
+
+type Titled = { id: string; title: string };
+
+function compareEntries(a: Entry<Titled>, b: Entry<Titled>): number {
+  if (a.level !== b.level) return a.level - b.level;
+  if (a.sortTitle !== b.sortTitle) return a.sortTitle < b.sortTitle ? -1 : 1;
+  return a.item.id < b.item.id ? -1 : 1;
+}
+
+function traitNames(categories: Category[], equipment: Gear[]): string[] {
+  const gearNames = equipment.length > 0 ? equipment.map((gear) => EQUIPMENT_LABELS[gear]) : ['Bodyweight'];
+  return [...categories.map((category) => CATEGORY_LABELS[category]), ...gearNames];
+}
+
+function exerciseNames({ title, aliases, category, equipment }: Exercise): string[] {
+  return [title, ...aliases, ...traitNames([category], equipment)];
+}
+
+function routineNames({ title, steps, categories, equipment }: ResolvedRoutine): string[] {
+  return [title, ...steps.map((step) => step.exercise.title), ...traitNames(categories, equipment)];
+}
+
+function shelveExercises(exercises: Exercise[]): Shelf<Exercise> {
+  const entries = exercises.map((item, slot) => ({
+    item,
+    slot,
+    traits: exerciseTraits(item),
+    seconds: item.duration_sec,
+    level: BITS.difficulty[item.difficulty],
+    sortTitle: fold(item.title),
+  }));
+  return {
+    entries: entries.sort(compareEntries),
+    indexes: [once(() => indexWords(exercises.map(exerciseNames), 0))],
+  };
+}
+
+function addRoutines(catalogue: PreparedCatalogue, routines: ResolvedRoutine[]): PreparedCatalogue {
+  const { entries, indexes } = catalogue.routines;
+  const added = routines.map((item, position) => ({
+    item,
+    slot: entries.length + position,
+    traits: traitsOf(item, item.categories),
+    seconds: item.total_sec,
+    level: BITS.difficulty[item.difficulty],
+    sortTitle: fold(item.title),
+  }));
+  return {
+    ...catalogue,
+    routines: {
+      entries: entries.concat(added).sort(compareEntries),
+      indexes: [...indexes, once(() => indexWords(routines.map(routineNames), entries.length))],
+    },
+    routinesById: [...catalogue.routinesById, new Map(routines.map((routine) => [routine.id, routine]))],
+  };
+}
+
+function resolveRoutines(catalogue: PreparedCatalogue, routines: readonly Routine[]): ResolvedRoutine[] {
+  return routines.map((routine) => ({ ...routine, ...resolveItems(catalogue, routine.items) }));
+}
+
+/**
+ * Call once for each version of the catalogue. It keeps the exercises that are published and vetted, and
+ * the routines that are whole: a missing item may be the warm-up.
+ */
+export function prepareCatalogue(source: {
+  exercises: readonly Exercise[];
+  routines: readonly Routine[];
+}): PreparedCatalogue {
+  const visible = source.exercises.filter((exercise) => exercise.published && exercise.vetted);
+  const catalogue: PreparedCatalogue = {
+    exercises: shelveExercises(visible),
+    exercisesById: new Map(visible.map((exercise) => [exercise.id, exercise])),
+    routines: { entries: [], indexes: [] },
+    routinesById: [],
+  };
+  const routines = resolveRoutines(catalogue, source.routines);
+  return addRoutines(
+    catalogue,
+    routines.filter((routine) => routine.dropped === 0 && routine.steps.length > 0),
+  );
+}
+
+/** A catalogue that also holds one member's routines. It shares the original's work and leaves it as it was. */
+export function withPersonalRoutines(
+  catalogue: PreparedCatalogue,
+  routines: readonly Routine[],
+): PreparedCatalogue {
+  return routines.length === 0 ? catalogue : addRoutines(catalogue, resolveRoutines(catalogue, routines));
+}
+
+/** Builds the search index now, in an idle moment, instead of at the first keystroke. */
+export function prepareSearch({ exercises, routines }: PreparedCatalogue): void {
+  for (const build of [...exercises.indexes, ...routines.indexes]) build();
+}
+
+export function findExercise(catalogue: PreparedCatalogue, id: string): Exercise | undefined {
+  return catalogue.exercisesById.get(id);
+}
+
+export function findRoutine(catalogue: PreparedCatalogue, id: string): ResolvedRoutine | undefined {
+  return catalogue.routinesById.find((routines) => routines.has(id))?.get(id);
+}
+
+/** Items whose exercise is not visible are left out, with their rests, and counted in `dropped`. */
+export function resolveItems(catalogue: PreparedCatalogue, items: readonly RoutineItem[]): ResolvedItems {
+  const steps: Step[] = [];
+  for (const { exercise_id, rest_sec } of items) {
+    const exercise = findExercise(catalogue, exercise_id);
+    if (exercise) steps.push({ exercise, rest_sec });
+  }
+  return resolveSteps(steps, items.length - steps.length);
+}

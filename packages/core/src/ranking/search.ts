@@ -1,0 +1,54 @@
+import type { Shelf } from './catalogue';
+import { wordsOf } from './spelling';
+import { correctionsOf, findStarts, SHORTEST_WORD_WITH_A_SLIP } from './word-index';
+
+// Each typed word takes one bit of a small integer.
+const MOST_WORDS = 30;
+const LONGEST_COMPOUND = 3;
+
+export interface Matches {
+  /** By slot, a bit for each typed word that the item has. It matches when that equals `everyWord`. */
+  wordsFound: Int32Array;
+  everyWord: number;
+  close: boolean;
+}
+
+/** Each typed word, and each run of them closed up, since "pull ups" has to find "Pullups". */
+function termsOf(words: string[]): Map<string, number> {
+  const terms = new Map<string, number>();
+  words.forEach((_, first) => {
+    let term = '';
+    let bits = 0;
+    words.slice(first, first + LONGEST_COMPOUND).forEach((word, offset) => {
+      term += word;
+      bits |= 1 << (first + offset);
+      terms.set(term, (terms.get(term) ?? 0) | bits);
+    });
+  });
+  return terms;
+}
+
+/** Null when nothing is typed. Close matches are looked for only when there is no exact one. */
+export function search(shelf: Shelf<unknown>, typed: string): Matches | null {
+  if (typed.trim() === '') return null;
+  const words = wordsOf(typed).slice(0, MOST_WORDS);
+  const terms = termsOf(words);
+  const indexes = shelf.indexes.map((build) => build());
+  const wordsFound = new Int32Array(shelf.entries.length);
+  // Punctuation alone names nothing, so it asks for a word that no item has.
+  const everyWord = 2 ** words.length - 1 || 1;
+  const mark = (bits: number) => (slots: number[]) => {
+    for (let index = 0; index < slots.length; index++) wordsFound[slots[index]!]! |= bits;
+  };
+
+  for (const index of indexes) terms.forEach((bits, term) => findStarts(index, term, mark(bits)));
+  if (wordsFound.includes(everyWord)) return { wordsFound, everyWord, close: false };
+
+  words.forEach((word, position) => {
+    if (word.length < SHORTEST_WORD_WITH_A_SLIP) return;
+    for (const index of indexes) {
+      for (const correction of correctionsOf(index, word)) findStarts(index, correction, mark(1 << position));
+    }
+  });
+  return { wordsFound, everyWord, close: true };
+}
