@@ -1,0 +1,15 @@
+import type { Feature } from '../platform/http/feature';
+import { auth } from './auth/routes';
+import { media } from './media/routes';
+import { meta } from './meta/routes';
+import { webApps } from './meta/web-apps';
+import { profile } from './profile/routes';
+
+// prettier-ignore
+export const FEATURES: Feature[] = [
+  auth,
+  media,
+  meta,
+  profile,
+  webApps,
+];

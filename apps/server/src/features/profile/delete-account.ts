@@ -1,0 +1,16 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import { ACCESS_CHANGED, type Caller } from '../../platform/callers';
+import { accounts, limits, signInCodes } from '../../platform/database/schema';
+import type { Platform } from '../../platform/platform';
+
+/** The schema's cascades remove all that the member made, and its triggers correct other posts' counts. */
+export async function deleteAccount({ db, events }: Platform, { id, email }: Caller): Promise<void> {
+  await db.transaction(async (tx) => {
+    // Two members who liked each other's posts would deadlock if deleted at once.
+    await tx.execute(sql`SELECT pg_advisory_xact_lock(hashtext('account-deletion'))`);
+    await tx.delete(accounts).where(eq(accounts.id, id));
+    await tx.delete(signInCodes).where(eq(signInCodes.email, email));
+    await tx.delete(limits).where(inArray(limits.subject, [id, email]));
+    await events.publish(ACCESS_CHANGED, { user_id: id }, tx);
+  });
+}

@@ -1,0 +1,7 @@
+// Nothing here imports vitest, so browser tests and benchmarks can use it too.
+export * from './client';
+export * from './databases';
+export * from './free-port';
+export * from './postgres-cluster';
+export * from './processes';
+export * from './server';

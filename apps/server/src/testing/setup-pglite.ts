@@ -1,0 +1,5 @@
+import { embeddedTemplate } from './databases';
+
+export default async function setup() {
+  await embeddedTemplate();
+}
