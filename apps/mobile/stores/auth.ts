@@ -44,3 +44,10 @@ export function markOnboarded(): void {
 export function signOutLocally(): void {
   useAuth.setState({ account: null });
 }
+
+/** For stores that must not show one member's state to the next. */
+export function whenMemberLeaves(forget: () => void): void {
+  useAuth.subscribe(({ account }, previous) => {
+    if (previous.account && previous.account.userId !== account?.userId) forget();
+  });
+}

@@ -50,3 +50,14 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
     </Modal>
   );
 }
+
+export function SheetSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-2">
+      <Heading level={3} variant="strong">
+        {title}
+      </Heading>
+      {children}
+    </View>
+  );
+}
