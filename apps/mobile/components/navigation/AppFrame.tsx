@@ -5,6 +5,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineStrip } from '@/components/offline/OfflineStrip';
 import { ConfirmDialog } from '@/components/ui/confirm';
 import { useColors } from '@/lib/theme';
 
@@ -25,6 +26,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
             className="w-full max-w-[720px] flex-1 self-center"
             style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
           >
+            <OfflineStrip />
             {children}
           </View>
         </KeyboardAvoidingView>

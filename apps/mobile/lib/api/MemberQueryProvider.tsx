@@ -1,6 +1,9 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { IsRestoringProvider, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { openMemberData } from '@/lib/offline/member-data';
+import { keepAppOffline } from '@/lib/offline/service-worker';
 import { useAuth } from '@/stores/auth';
+import { watchConnection } from '@/stores/connection';
 import { refusalOf } from './errors';
 
 function createQueryClient(_userId: string | undefined): QueryClient {
@@ -13,9 +16,29 @@ function createQueryClient(_userId: string | undefined): QueryClient {
   });
 }
 
-/** One query client per member, so that nothing cached crosses between accounts. */
+/** One query client per member, so that nothing cached crosses between accounts. It starts from their stored cache. */
 export function MemberQueryProvider({ children }: PropsWithChildren): ReactElement {
   const userId = useAuth((state) => state.account?.userId);
+  const token = useAuth((state) => state.account?.token);
   const client = useMemo(() => createQueryClient(userId), [userId]);
-  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  const [restoredClient, setRestoredClient] = useState<QueryClient>();
+
+  useEffect(() => {
+    keepAppOffline();
+    return watchConnection();
+  }, []);
+  useEffect(() => {
+    if (!userId || !token) return;
+    const { opened, close } = openMemberData({ userId, token }, client);
+    void opened.then(() => setRestoredClient(client));
+    return close;
+  }, [client, userId, token]);
+
+  return (
+    <QueryClientProvider client={client}>
+      <IsRestoringProvider value={userId !== undefined && restoredClient !== client}>
+        {children}
+      </IsRestoringProvider>
+    </QueryClientProvider>
+  );
 }

@@ -14,9 +14,13 @@ export function spokenDuration(totalSec: number): string {
   return totalSec % 60 === 0 ? countOf(minutes, 'minute') : `${countOf(minutes, 'minute')} ${seconds}`;
 }
 
+export function placeOf({ exerciseNumber, exerciseCount }: Step): string {
+  return `Exercise ${exerciseNumber} of ${exerciseCount}`;
+}
+
 /** What the voice and the screen reader say when a step begins. */
-export function cueFor(step: Step, secondsLeft: number): string {
-  const length = spokenDuration(secondsLeft);
-  if (step.kind === 'exercise') return `${step.exercise.title}, ${length}.`;
+export function cueFor(step: Step): string {
+  const length = spokenDuration((step.endMs - step.startMs) / 1000);
+  if (step.kind === 'exercise') return `${placeOf(step)}. ${step.exercise.title}, ${length}.`;
   return step.nextExercise ? `Rest, ${length}. Next: ${step.nextExercise.title}.` : `Rest, ${length}.`;
 }

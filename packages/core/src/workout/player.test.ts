@@ -12,11 +12,11 @@ afterEach(() => vi.unstubAllEnvs());
 
 test('a timeline has each exercise and each rest, a last rest included', () => {
   const steps = timelineOf(planOf([60, 15], [45, 0], [90, 10]));
-  expect(steps.map((step) => cueFor(step, (step.endMs - step.startMs) / 1000))).toEqual([
-    'Move 1, 1 minute.',
+  expect(steps.map(cueFor)).toEqual([
+    'Exercise 1 of 3. Move 1, 1 minute.',
     'Rest, 15 seconds. Next: Move 2.',
-    'Move 2, 45 seconds.',
-    'Move 3, 1 minute 30 seconds.',
+    'Exercise 2 of 3. Move 2, 45 seconds.',
+    'Exercise 3 of 3. Move 3, 1 minute 30 seconds.',
     'Rest, 10 seconds.',
   ]);
   expect(formatClock((steps.at(-1)?.endMs ?? 0) / 1000)).toBe('3:40');

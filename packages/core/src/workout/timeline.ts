@@ -21,6 +21,7 @@ export interface Step {
   exercise: Exercise;
   /** Counted from 1. */
   exerciseNumber: number;
+  exerciseCount: number;
   nextExercise: Exercise | null;
   startMs: number;
   endMs: number;
@@ -37,6 +38,7 @@ export function timelineOf({ items }: WorkoutPlan): Step[] {
         index: steps.length,
         exercise,
         exerciseNumber: position + 1,
+        exerciseCount: items.length,
         nextExercise: items[position + 1]?.exercise ?? null,
         startMs,
         endMs: startMs + seconds * 1000,

@@ -1,0 +1,3 @@
+export function keepAppOffline(): void {
+  // An installed app carries its own code.
+}
