@@ -185,6 +185,11 @@ CREATE TABLE "deleted_sessions" (
 	CONSTRAINT "deleted_sessions_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "histories" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"history" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "milestone_awards" (
 	"user_id" uuid NOT NULL,
 	"type" text NOT NULL,
@@ -229,6 +234,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_target_author_id_profiles_id_fk" F
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_profiles_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_member_id_profiles_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_sessions" ADD CONSTRAINT "deleted_sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "histories" ADD CONSTRAINT "histories_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestone_awards" ADD CONSTRAINT "milestone_awards_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_routine_id_routines_id_fk" FOREIGN KEY ("routine_id") REFERENCES "public"."routines"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

@@ -4,6 +4,7 @@ import { media } from './media/routes';
 import { meta } from './meta/routes';
 import { webApps } from './meta/web-apps';
 import { profile } from './profile/routes';
+import { sessions } from './sessions/routes';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -11,5 +12,6 @@ export const FEATURES: Feature[] = [
   media,
   meta,
   profile,
+  sessions,
   webApps,
 ];

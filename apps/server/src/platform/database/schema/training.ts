@@ -1,5 +1,17 @@
 import { MILESTONE_TYPES } from '@veteran-fitness/core/contract';
-import { boolean, date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { History } from '@veteran-fitness/core/schemas/sessions';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { memberId } from './accounts';
 import { exercises, routines } from './catalogue';
 import { instant, instantNow, primaryId } from './columns';
@@ -33,6 +45,12 @@ export const deletedSessions = pgTable(
   { user_id: memberId().notNull(), client_id: uuid().notNull() },
   (table) => [primaryKey({ columns: [table.user_id, table.client_id] })],
 );
+
+/** The member's sessions, summed up in the transaction that changes them, so reading Progress is one row. */
+export const histories = pgTable('histories', {
+  user_id: memberId().primaryKey(),
+  history: jsonb().$type<History>().notNull(),
+});
 
 export const milestoneAwards = pgTable(
   'milestone_awards',
