@@ -2,8 +2,11 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { BottomTabBar } from '@/components/navigation/BottomTabBar';
 import { InsideTabs } from '@/components/ui/Screen';
+import { useHelpContacts } from '@/lib/coach/help-contacts';
 
 export default function TabsLayout(): ReactElement {
+  // Fetched now, so that they are stored before they are needed.
+  useHelpContacts();
   return (
     <InsideTabs value>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />} />

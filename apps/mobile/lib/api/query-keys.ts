@@ -1,5 +1,7 @@
 export const queryKeys = {
   profile: ['profile'],
+  helpContacts: ['help-contacts'],
+  coach: ['coach'],
   catalogue: ['catalogue'],
   personalRoutines: ['personal-routines'],
   progress: ['progress'],
@@ -9,6 +11,7 @@ export const queryKeys = {
 /** The queries that are stored on the device, for use offline. Any other lives in memory only. */
 export const STORED_QUERIES: readonly (readonly string[])[] = [
   queryKeys.profile,
+  queryKeys.helpContacts,
   queryKeys.catalogue,
   queryKeys.personalRoutines,
   queryKeys.progress,

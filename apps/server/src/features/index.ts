@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/http/feature';
 import { auth } from './auth/routes';
+import { help } from './coach/help-routes';
 import { media } from './media/routes';
 import { meta } from './meta/routes';
 import { webApps } from './meta/web-apps';
@@ -9,6 +10,7 @@ import { sessions } from './sessions/routes';
 // prettier-ignore
 export const FEATURES: Feature[] = [
   auth,
+  help,
   media,
   meta,
   profile,

@@ -10,6 +10,7 @@ import { createLimiter, type Limiter } from './limiter';
 import { createLog, type Log } from './log';
 import { createMailer, type SendMail } from './mail';
 import { createMediaStore, type MediaStore } from './media-store';
+import { createModel, type Model } from './model';
 import type { Mode, Settings } from './settings';
 
 /** All that a feature may use of the world outside it. */
@@ -22,6 +23,8 @@ export interface Platform {
   events: Events;
   limiter: Limiter;
   media: MediaStore;
+  /** Null when the operator has connected none. */
+  model: Model | null;
   sendMail: SendMail;
   findCaller: FindCaller;
   close(): Promise<void>;
@@ -63,6 +66,7 @@ export async function openPlatform(
       events: await createEvents(connection, log),
       limiter: createLimiter(db, now),
       media: createMediaStore(settings.MEDIA_DIR, secret, now),
+      model: createModel(settings),
       sendMail: createMailer(settings),
       findCaller: createCallerFinder(db, settings.mode),
     };

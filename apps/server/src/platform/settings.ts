@@ -1,4 +1,7 @@
 import { join, resolve } from 'node:path';
+import { US_HELP_CONTACTS } from '@veteran-fitness/core/coach';
+import { LIMITS } from '@veteran-fitness/core/contract';
+import { helpContacts } from '@veteran-fitness/core/schemas/coach';
 import { z } from 'zod';
 import { StartError } from './errors';
 
@@ -8,6 +11,17 @@ export type Mode = 'local' | 'lan' | 'production';
 function wholeNumber(min: number, max: number): z.ZodType<number> {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
+}
+
+function json<Value>(schema: z.ZodType<Value>, error: string): z.ZodType<Value> {
+  return z.string().transform((input, { issues }) => {
+    try {
+      return schema.parse(JSON.parse(input));
+    } catch {
+      issues.push({ code: 'custom', message: error, input });
+      return z.NEVER;
+    }
+  });
 }
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const;
@@ -30,6 +44,17 @@ const variables = z.object({
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   PROXY_HOPS: wholeNumber(0, 10).default(1),
   REQUESTS_PER_MINUTE: wholeNumber(1, 100_000_000).default(1200),
+  LLM_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an address like http://127.0.0.1:8080/v1' })
+    .regex(/^[^@]*$/, 'must not hold a password: set LLM_API_KEY')
+    .optional(),
+  LLM_MODEL: z.string().optional(),
+  LLM_API_KEY: z.string().optional(),
+  LLM_TIMEOUT_SEC: wholeNumber(1, LIMITS.modelWaitSec).default(60),
+  HELP_CONTACTS: json(
+    helpContacts,
+    `must be JSON like ${JSON.stringify(US_HELP_CONTACTS)}, where the last two are optional`,
+  ).default(US_HELP_CONTACTS),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).optional(),
 });
 

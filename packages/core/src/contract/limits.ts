@@ -11,5 +11,6 @@ export const LIMITS = {
   generationsPerDay: 10,
   coachQuestionsPerDay: 30,
   coachContextMessages: 20,
+  modelWaitSec: 120,
   uploadBytes: 500 * 1024 * 1024,
 } as const;

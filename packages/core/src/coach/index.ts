@@ -1,0 +1,1 @@
+export { crisisCall, US_HELP_CONTACTS } from './help';
