@@ -85,6 +85,8 @@ CREATE TABLE "coach_messages" (
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"body" text NOT NULL,
+	"source" text,
+	"exercise_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
