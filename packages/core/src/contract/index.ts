@@ -1,3 +1,4 @@
+export * from './curation';
 export * from './labels';
 export * from './limits';
 export * from './sign-in';
