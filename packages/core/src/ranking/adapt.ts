@@ -1,11 +1,11 @@
-import { joinWithAnd, TEXT_RULES } from '../contract';
+import { DIFFICULTIES, joinWithAnd, TEXT_RULES } from '../contract';
 import type { Exercise } from '../schemas/catalogue';
 import type { Entry } from './catalogue';
 import { exerciseFit } from './fit';
 import type { Ranking } from './order';
 import { resolveSteps, type ResolvedItems } from './resolve';
 import { judgeExercise, PASSED, scoreOf } from './score';
-import { BITS, exerciseTraits, type Traits } from './traits';
+import { exerciseTraits, type Traits } from './traits';
 import { gearPhrase, PLACE_WORDS } from './words';
 
 const MOST_ALTERNATIVES = 3;
@@ -31,7 +31,7 @@ function isDoable(traits: Traits, ranking: Ranking): boolean {
 
 /** Best-ranked first: what the member can do at their place and is no harder, of the same category if any is. */
 function standInsFor(exercise: Exercise, ranking: Ranking): Entry<Exercise>[] {
-  const hardest = BITS.difficulty[exercise.difficulty];
+  const hardest = DIFFICULTIES.indexOf(exercise.difficulty);
   const possible = ranking
     .exerciseOrder()
     .filter(

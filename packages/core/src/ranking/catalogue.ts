@@ -1,9 +1,9 @@
-import { CATEGORY_LABELS, EQUIPMENT_LABELS, type Category, type Gear } from '../contract';
+import { CATEGORY_LABELS, DIFFICULTIES, EQUIPMENT_LABELS, type Category, type Gear } from '../contract';
 import type { Exercise, Routine, RoutineItem } from '../schemas/catalogue';
 import { once } from './once';
 import { resolveSteps, type ResolvedItems, type ResolvedRoutine, type Step } from './resolve';
 import { fold } from './spelling';
-import { BITS, exerciseTraits, traitsOf, type Traits } from './traits';
+import { exerciseTraits, traitsOf, type Traits } from './traits';
 import { indexWords, type WordIndex } from './word-index';
 
 /** An item with what ranking and filtering read from it, worked out once. */
@@ -13,6 +13,7 @@ export interface Entry<Item> {
   slot: number;
   traits: Traits;
   seconds: number;
+  /** Its difficulty, from 0 for gentle. */
   level: number;
   sortTitle: string;
 }
@@ -58,7 +59,7 @@ function shelveExercises(exercises: Exercise[]): Shelf<Exercise> {
     slot,
     traits: exerciseTraits(item),
     seconds: item.duration_sec,
-    level: BITS.difficulty[item.difficulty],
+    level: DIFFICULTIES.indexOf(item.difficulty),
     sortTitle: fold(item.title),
   }));
   return {
@@ -74,7 +75,7 @@ function addRoutines(catalogue: PreparedCatalogue, routines: ResolvedRoutine[]):
     slot: entries.length + position,
     traits: traitsOf(item, item.categories),
     seconds: item.total_sec,
-    level: BITS.difficulty[item.difficulty],
+    level: DIFFICULTIES.indexOf(item.difficulty),
     sortTitle: fold(item.title),
   }));
   return {
@@ -123,7 +124,7 @@ export function withPersonalRoutines(
 
 /** Builds the search index now, in an idle moment, instead of at the first keystroke. */
 export function prepareSearch({ exercises, routines }: PreparedCatalogue): void {
-  for (const build of [...exercises.indexes, ...routines.indexes]) build();
+  for (const build of [...exercises.indexes, ...routines.indexes]) build().spellings();
 }
 
 export function findExercise(catalogue: PreparedCatalogue, id: string): Exercise | undefined {

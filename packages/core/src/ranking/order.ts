@@ -1,4 +1,4 @@
-import type { Situation } from '../contract';
+import { DIFFICULTIES, LIMITS, type Situation } from '../contract';
 import type { Exercise } from '../schemas/catalogue';
 import type { Entry, PreparedCatalogue } from './catalogue';
 import { once } from './once';
@@ -23,26 +23,36 @@ const EXERCISE_TIERS = VERDICTS.map((verdict) =>
 );
 const ROUTINE_TIERS = EXERCISE_TIERS.map((tier, verdict) => tier * 2 + (verdict & PASSED.place ? 0 : 1));
 
+const LEVEL_RANGE = DIFFICULTIES.length;
+const GAP_RANGE = LIMITS.routineItems * (LIMITS.exerciseSec + LIMITS.restSec);
+
 /** The entries are already in tie-break order, so dealing them into tiers ranks them with no comparison. */
-function dealIntoTiers<Item>(
-  entries: Entry<Item>[],
-  tiers: number[],
-  judge: (entry: Entry<Item>) => Verdict,
-): Entry<Item>[] {
-  const piles = Array.from({ length: Math.max(...tiers) + 1 }, (): Entry<Item>[] => []);
-  const pileFor = tiers.map((tier) => piles[tier]!);
-  for (let index = 0; index < entries.length; index++) {
+function orderExercises(entries: Entry<Exercise>[], needs: Needs): Entry<Exercise>[] {
+  const piles = EXERCISE_TIERS.map((): Entry<Exercise>[] => []);
+  const pileByVerdict = EXERCISE_TIERS.map((tier) => piles[tier]!);
+  for (let index = 0, count = entries.length; index < count; index++) {
     const entry = entries[index]!;
-    pileFor[judge(entry)]!.push(entry);
+    pileByVerdict[judgeExercise(entry.traits, needs)]!.push(entry);
   }
-  return ([] as Entry<Item>[]).concat(...piles);
+  return ([] as Entry<Exercise>[]).concat(...piles);
 }
 
-/** Gentler first, then nearer to the target. The sort is stable, so titles and ids settle the rest. */
-function byNearness(entries: Entry<ResolvedRoutine>[], targetSec: number): Entry<ResolvedRoutine>[] {
-  return entries
-    .slice()
-    .sort((a, b) => a.level - b.level || Math.abs(a.seconds - targetSec) - Math.abs(b.seconds - targetSec));
+/**
+ * Each routine's tier, difficulty, distance from the target and place by title are packed into one number,
+ * which the engine sorts natively. A comparison function would be interpreted on a phone.
+ */
+function orderRoutines(entries: Entry<ResolvedRoutine>[], needs: Needs, targetSec: number): Entry<ResolvedRoutine>[] {
+  const count = entries.length;
+  const keys = new Float64Array(count);
+  for (let index = 0; index < count; index++) {
+    const { item, traits, level, seconds } = entries[index]!;
+    const tier = ROUTINE_TIERS[judgeRoutine(item, traits, needs)]!;
+    keys[index] = ((tier * LEVEL_RANGE + level) * GAP_RANGE + Math.abs(seconds - targetSec)) * count + index;
+  }
+  keys.sort();
+  const order: Entry<ResolvedRoutine>[] = [];
+  for (let index = 0; index < count; index++) order.push(entries[keys[index]! % count]!);
+  return order;
 }
 
 /** Costs nothing by itself: exercises and routines are each ordered when first listed. */
@@ -52,17 +62,7 @@ export function rankCatalogue(catalogue: PreparedCatalogue, situation: Situation
     catalogue,
     situation,
     needs,
-    exerciseOrder: once(() =>
-      dealIntoTiers(catalogue.exercises.entries, EXERCISE_TIERS, ({ traits }) =>
-        judgeExercise(traits, needs),
-      ),
-    ),
-    routineOrder: once(() =>
-      dealIntoTiers(
-        byNearness(catalogue.routines.entries, situation.session_minutes * 60),
-        ROUTINE_TIERS,
-        ({ item, traits }) => judgeRoutine(item, traits, needs),
-      ),
-    ),
+    exerciseOrder: once(() => orderExercises(catalogue.exercises.entries, needs)),
+    routineOrder: once(() => orderRoutines(catalogue.routines.entries, needs, situation.session_minutes * 60)),
   };
 }

@@ -1,6 +1,6 @@
 import type { Shelf } from './catalogue';
 import { wordsOf } from './spelling';
-import { correctionsOf, findStarts, SHORTEST_WORD_WITH_A_SLIP } from './word-index';
+import { correctionsOf, findStarts, SHORTEST_WORD_WITH_A_SLIP, type Slots } from './word-index';
 
 // Each typed word takes one bit of a small integer.
 const MOST_WORDS = 30;
@@ -28,27 +28,35 @@ function termsOf(words: string[]): Map<string, number> {
   return terms;
 }
 
+function mark(wordsFound: Int32Array, found: Set<Slots>, bits: number): void {
+  found.forEach((slots) => {
+    for (let index = slots.length - 1; index >= 0; index--) wordsFound[slots[index]!]! |= bits;
+  });
+}
+
 /** Null when nothing is typed. Close matches are looked for only when there is no exact one. */
 export function search(shelf: Shelf<unknown>, typed: string): Matches | null {
   if (typed.trim() === '') return null;
   const words = wordsOf(typed).slice(0, MOST_WORDS);
-  const terms = termsOf(words);
   const indexes = shelf.indexes.map((build) => build());
   const wordsFound = new Int32Array(shelf.entries.length);
   // Punctuation alone names nothing, so it asks for a word that no item has.
   const everyWord = 2 ** words.length - 1 || 1;
-  const mark = (bits: number) => (slots: number[]) => {
-    for (let index = 0; index < slots.length; index++) wordsFound[slots[index]!]! |= bits;
-  };
 
-  for (const index of indexes) terms.forEach((bits, term) => findStarts(index, term, mark(bits)));
+  termsOf(words).forEach((bits, term) => {
+    const found = new Set<Slots>();
+    for (const index of indexes) findStarts(index, term, found);
+    mark(wordsFound, found, bits);
+  });
   if (wordsFound.includes(everyWord)) return { wordsFound, everyWord, close: false };
 
   words.forEach((word, position) => {
     if (word.length < SHORTEST_WORD_WITH_A_SLIP) return;
+    const found = new Set<Slots>();
     for (const index of indexes) {
-      for (const correction of correctionsOf(index, word)) findStarts(index, correction, mark(1 << position));
+      for (const correction of correctionsOf(index, word)) findStarts(index, correction, found);
     }
+    mark(wordsFound, found, 1 << position);
   });
   return { wordsFound, everyWord, close: true };
 }

@@ -17,7 +17,6 @@ export const BITS: {
   location: Record<Location, Traits>;
 } = {
   category: assignBits(CATEGORIES),
-  // A harder level has a higher bit, so these compare like the levels themselves.
   difficulty: assignBits(DIFFICULTIES),
   equipment: assignBits(EQUIPMENT),
   location: assignBits(LOCATIONS),

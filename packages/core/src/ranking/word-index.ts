@@ -1,82 +1,126 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import { once } from './once';
 import { singularsOf, wordsOf } from './spelling';
 
 export const SHORTEST_WORD_WITH_A_SLIP = 4;
 
-/** One place where a word stands: in a title, an alias, or the name of a category or equipment. */
-interface Use {
-  /** The items that go by that name. */
-  slots: number[];
-  /** The rest of the name, closed up: "up" after "push" in "Wall Push-Up". */
-  following: string;
+/** The numbers of some items. */
+export type Slots = number[];
+
+/** A title, an alias, or the name of a category or equipment, from one of its words to its end. */
+interface Phrase {
+  /** The word, and its singular if it is a plural. */
+  forms: string[];
+  rest: Phrase | null;
+  /** The items that go by this name. */
+  slots: Slots;
+}
+
+interface Word {
+  /** Every item that has the word. */
+  slots: Slots;
+  /** Where it stands before another word, by that word's first letter. */
+  followers: Map<string, Phrase[]>;
 }
 
 export interface WordIndex {
-  words: SearchableMap<Use[]>;
-  /** What a slip can be mended to: the start of a word, or two neighbouring words closed up. */
-  spellings: SearchableMap<true>;
+  words: Map<string, Word>;
+  byStart: SearchableMap<Slots>;
+  /** What a slip can be mended to. Most searches have none, so it is built when one does. */
+  spellings: () => SearchableMap<null>;
 }
 
-function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
+function entryOf<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = create()));
+  return value;
 }
 
-/** Indexes each distinct name and word once, however many items share it. */
-export function indexWords(namesOfItems: string[][], firstSlot: number): WordIndex {
-  const slotsByName = new Map<string, number[]>();
-  namesOfItems.forEach((names, position) => {
-    for (const name of names) append(slotsByName, name, firstSlot + position);
-  });
+const newList = (): never[] => [];
+const newWord = (): Word => ({ slots: [], followers: new Map() });
 
-  const usesByWord = new Map<string, Use[]>();
+/** The start of any word, and any two neighbours closed up, so that "pulups" can be mended to "pullups". */
+function spellingsOf(words: Map<string, Word>): SearchableMap<null> {
   const spellings = new Set<string>();
-  slotsByName.forEach((slots, name) => {
-    let following = '';
-    let nextForms: string[] = [];
-    for (const word of wordsOf(name).reverse()) {
-      const forms = [word, ...singularsOf(word)];
-      const use = { slots, following };
-      for (const form of forms) append(usesByWord, form, use);
-      for (const next of nextForms) spellings.add(word + next);
-      following = word + following;
-      nextForms = forms;
+  words.forEach(({ followers }, word) => {
+    for (let end = SHORTEST_WORD_WITH_A_SLIP - 1; end <= word.length; end++) spellings.add(word.slice(0, end));
+    followers.forEach((phrases) => {
+      for (const { forms } of phrases) for (const form of forms) spellings.add(word + form);
+    });
+  });
+  const tree = new SearchableMap<null>();
+  spellings.forEach((spelling) => tree.set(spelling, null));
+  return tree;
+}
+
+/** Each distinct name is split into words once, however many items share it. */
+export function indexWords(namesOfItems: string[][], firstSlot: number): WordIndex {
+  const words = new Map<string, Word>();
+  const formsByWord = new Map<string, string[]>();
+  const names = new Map<string, { slots: Slots; words: Word[] }>();
+
+  function addName(text: string): { slots: Slots; words: Word[] } {
+    const name = { slots: [], words: [] as Word[] };
+    let rest: Phrase | null = null;
+    for (const written of wordsOf(text).reverse()) {
+      const forms = entryOf(formsByWord, written, () => [written, ...singularsOf(written)]);
+      for (const form of forms) {
+        const word = entryOf(words, form, newWord);
+        name.words.push(word);
+        if (rest) entryOf<Phrase[]>(word.followers, rest.forms[0]![0]!, newList).push(rest);
+      }
+      rest = { forms, rest, slots: name.slots };
+    }
+    return name;
+  }
+
+  namesOfItems.forEach((texts, position) => {
+    const slot = firstSlot + position;
+    for (const text of texts) {
+      const name = entryOf(names, text, () => addName(text));
+      name.slots.push(slot);
+      for (const { slots } of name.words) if (slots[slots.length - 1] !== slot) slots.push(slot);
     }
   });
-  usesByWord.forEach((_, word) => {
-    for (let end = SHORTEST_WORD_WITH_A_SLIP - 1; end <= word.length; end++)
-      spellings.add(word.slice(0, end));
-  });
 
-  return {
-    words: SearchableMap.from(usesByWord),
-    spellings: SearchableMap.from(Array.from(spellings, (spelling): [string, true] => [spelling, true])),
-  };
+  const byStart = new SearchableMap<Slots>();
+  words.forEach(({ slots }, word) => byStart.set(word, slots));
+  return { words, byStart, spellings: once(() => spellingsOf(words)) };
 }
 
-/** Calls `found` with the items in which `typed` starts a word, or a run of words closed up. */
-export function findStarts({ words }: WordIndex, typed: string, found: (slots: number[]) => void): void {
+function startsClosedUp({ forms, rest }: Phrase, typed: string): boolean {
+  for (let index = 0; index < forms.length; index++) {
+    const form = forms[index]!;
+    if (form.startsWith(typed)) return true;
+    if (rest && typed.startsWith(form) && startsClosedUp(rest, typed.slice(form.length))) return true;
+  }
+  return false;
+}
+
+/** Adds the items in which `typed` starts a word, or a run of words closed up, as "pushup" does "Push-Ups". */
+export function findStarts({ words, byStart }: WordIndex, typed: string, found: Set<Slots>): void {
   for (const form of [typed, ...singularsOf(typed)]) {
     // "ches" on the way to "chest" is not the plural of "ch", so a singular has to be a whole word.
     if (form === typed || words.has(form)) {
-      for (const uses of words.atPrefix(form).values()) uses.forEach((use) => found(use.slots));
+      for (const slots of byStart.atPrefix(form).values()) found.add(slots);
     }
     for (let split = 1; split < form.length; split++) {
+      const phrases = words.get(form.slice(0, split))?.followers.get(form[split]!);
+      if (!phrases) continue;
       const rest = form.slice(split);
-      words.get(form.slice(0, split))?.forEach((use) => {
-        if (use.following.startsWith(rest)) found(use.slots);
-      });
+      for (const phrase of phrases) if (startsClosedUp(phrase, rest)) found.add(phrase.slots);
     }
   }
 }
 
 /** What the member may have meant, had one letter not been wrong, missing, extra or swapped. */
-export function correctionsOf({ spellings }: WordIndex, typed: string): string[] {
-  const corrections = new Set(spellings.fuzzyGet(typed, 1).keys());
+export function correctionsOf(index: WordIndex, typed: string): string[] {
+  const spellings = index.spellings();
+  const corrections = Array.from(spellings.fuzzyGet(typed, 1).keys());
   // The library counts a swap as two edits.
   for (let at = 1; at < typed.length; at++) {
-    corrections.add(typed.slice(0, at - 1) + typed[at] + typed[at - 1] + typed.slice(at + 1));
+    const swapped = typed.slice(0, at - 1) + typed[at] + typed[at - 1] + typed.slice(at + 1);
+    if (spellings.has(swapped)) corrections.push(swapped);
   }
-  return Array.from(corrections);
+  return corrections;
 }
