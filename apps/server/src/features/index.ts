@@ -6,6 +6,7 @@ import { meta } from './meta/routes';
 import { webApps } from './meta/web-apps';
 import { profile } from './profile/routes';
 import { sessions } from './sessions/routes';
+import { staff } from './staff/routes';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -15,5 +16,6 @@ export const FEATURES: Feature[] = [
   meta,
   profile,
   sessions,
+  staff,
   webApps,
 ];

@@ -29,7 +29,9 @@ export const newExercise = exerciseChanges.extend(
 );
 
 const chosenIds = z.array(id).min(1).max(LIMITS.pageSize);
-export const exerciseFlagChanges = exerciseChanges.pick({ vetted: true, published: true }).extend({ ids: chosenIds });
+export const exerciseFlagChanges = exerciseChanges
+  .pick({ vetted: true, published: true })
+  .extend({ ids: chosenIds });
 
 export const staffRoutine = routine.extend({ published: z.boolean() });
 export const newRoutine = z.object({
@@ -57,7 +59,10 @@ export const clipConfirmation = z.object({
 });
 
 const searchQuery = pageQuery.extend({ q: text(TEXT_RULES.search).optional() });
-export const contentQuery = searchQuery.extend({ hidden: z.stringbool().optional(), author_id: id.optional() });
+export const contentQuery = searchQuery.extend({
+  hidden: z.stringbool().optional(),
+  author_id: id.optional(),
+});
 export const memberQuery = searchQuery.extend({ suspended: z.stringbool().optional() });
 export const hiddenChange = z.object({ hidden: z.boolean() });
 export const suspendedChange = z.object({ suspended: z.boolean() });
@@ -79,7 +84,13 @@ export const reportGroup = z.object({
   target: authored.pick({ body: true, hidden: true }).nullable(),
   /** Oldest first. */
   reports: z.array(
-    z.object({ id, reporter_name: z.string(), reason: z.string(), target_body: z.string(), created_at: timestamp }),
+    z.object({
+      id,
+      reporter_name: z.string(),
+      reason: z.string(),
+      target_body: z.string(),
+      created_at: timestamp,
+    }),
   ),
 });
 

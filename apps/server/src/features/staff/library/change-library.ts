@@ -6,7 +6,10 @@ import type { Platform } from '../../../platform/platform';
 const MEDIA_COLUMNS = ['video_key', 'thumbnail_key', 'pending_video_key', 'pending_thumbnail_key'] as const;
 
 /** Curators' changes run one at a time, so that a file is never removed while another exercise takes it up. */
-export function changeLibrary<Result>(db: Database, change: (tx: Database) => Promise<Result>): Promise<Result> {
+export function changeLibrary<Result>(
+  db: Database,
+  change: (tx: Database) => Promise<Result>,
+): Promise<Result> {
   return db.transaction(async (tx) => {
     await tx.execute(sql`SELECT pg_advisory_xact_lock(hashtext('staff-library'))`);
     return change(tx);
@@ -17,7 +20,10 @@ export function changeLibrary<Result>(db: Database, change: (tx: Database) => Pr
 export async function releaseMedia({ db, media }: Platform, before: ExerciseRow): Promise<void> {
   await changeLibrary(db, async (tx) => {
     for (const key of MEDIA_COLUMNS.flatMap((column) => before[column] ?? [])) {
-      const uses = await tx.$count(exercises, or(...MEDIA_COLUMNS.map((column) => eq(exercises[column], key))));
+      const uses = await tx.$count(
+        exercises,
+        or(...MEDIA_COLUMNS.map((column) => eq(exercises[column], key))),
+      );
       if (uses === 0) await media.remove(key);
     }
   });

@@ -38,7 +38,11 @@ async function withClip<Changes extends ExerciseChanges>(
   if (changes.video_key === undefined) return changes;
   if (changes.video_key === null) return { ...changes, thumbnail_key: null, video_kind: null };
 
-  const [owner] = await tx.select().from(exercises).where(eq(exercises.video_key, changes.video_key)).limit(1);
+  const [owner] = await tx
+    .select()
+    .from(exercises)
+    .where(eq(exercises.video_key, changes.video_key))
+    .limit(1);
   return {
     thumbnail_key: owner?.thumbnail_key ?? null,
     ...changes,
@@ -78,7 +82,11 @@ export async function reviseExercise(
   return after;
 }
 
-export function changeExercise(platform: Platform, id: string, changes: ExerciseChanges): Promise<ExerciseRow> {
+export function changeExercise(
+  platform: Platform,
+  id: string,
+  changes: ExerciseChanges,
+): Promise<ExerciseRow> {
   return reviseExercise(platform, id, (_row, tx) => withClip(platform, tx, changes));
 }
 

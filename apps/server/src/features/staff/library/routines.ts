@@ -63,6 +63,9 @@ export function changeRoutines(
 }
 
 export async function deleteRoutine(db: Database, id: string): Promise<void> {
-  const deleted = await db.delete(routines).where(curated([id])).returning();
+  const deleted = await db
+    .delete(routines)
+    .where(curated([id]))
+    .returning();
   if (deleted.length === 0) throw notFound('routine');
 }
