@@ -1,0 +1,1 @@
+export { ExercisesPage as default } from '@/components/library/LibraryPage';

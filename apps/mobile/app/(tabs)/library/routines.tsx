@@ -1,0 +1,1 @@
+export { RoutinesPage as default } from '@/components/library/LibraryPage';

@@ -1,0 +1,1 @@
+export { AdaptedScreen as default } from '@/components/details/AdaptedScreen';

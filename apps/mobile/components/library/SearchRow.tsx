@@ -1,0 +1,48 @@
+import { TEXT_RULES } from '@veteran-fitness/core/contract';
+import { activeFilterCount } from '@veteran-fitness/core/ranking';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { useColors } from '@/lib/theme';
+import { useLibraryQuery } from '@/stores/library';
+
+const setSearch = (q: string): void => useLibraryQuery.setState({ q });
+
+export function SearchRow({ onOpenFilters }: { onOpenFilters: () => void }): ReactElement {
+  const { q, filters } = useLibraryQuery();
+  const colors = useColors();
+  const active = activeFilterCount(filters);
+  return (
+    <View className="flex-row flex-wrap gap-2 px-4 pt-3">
+      <View className="shrink grow basis-[9rem] flex-row items-center rounded-md border border-edge bg-card pl-3">
+        <Icon shape={Search} tone="muted" size={20} />
+        <TextInput
+          role="searchbox"
+          aria-label="Search exercises and routines"
+          placeholder="Search"
+          placeholderTextColor={colors.muted}
+          value={q}
+          onChangeText={setSearch}
+          maxLength={TEXT_RULES.search.max}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          className="min-h-12 min-w-0 flex-1 rounded-md px-2 font-regular text-base text-ink"
+        />
+        {q !== '' && <IconButton label="Clear search" icon={X} tone="muted" onPress={() => setSearch('')} />}
+      </View>
+      <Button
+        label={active > 0 ? `Filters (${active})` : 'Filters'}
+        icon={ListFilter}
+        size="small"
+        variant={active > 0 ? 'filled' : 'outline'}
+        className="px-3"
+        onPress={onOpenFilters}
+      />
+    </View>
+  );
+}

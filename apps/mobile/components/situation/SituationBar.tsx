@@ -1,0 +1,93 @@
+import type { Situation } from '@veteran-fitness/core/contract';
+import { changesInForce, changeToday, quickChanges, rankedFor } from '@veteran-fitness/core/ranking';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { factLine } from '@/components/catalogue/facts';
+import { Button } from '@/components/ui/Button';
+import { RequestError } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useSaveProfile } from '@/lib/account/profile';
+import type { Ranked } from '@/lib/catalogue/use-ranking';
+import { classes } from '@/lib/theme';
+import { useToday } from '@/lib/use-today';
+import { resetToday, useTodayOverride } from '@/stores/today';
+import { SituationSheet } from './SituationSheet';
+
+interface SituationBarProps extends Ranked {
+  /** Leaves out the one-tap changes. */
+  compact?: boolean;
+}
+
+/** Says what the lists are ranked for, and changes that for today alone. */
+export function SituationBar({
+  ranking: { situation },
+  profile,
+  compact = false,
+}: SituationBarProps): ReactElement {
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const override = useTodayOverride((state) => state.override);
+  const today = useToday();
+  const save = useSaveProfile();
+  const changes = changesInForce(profile, override, today);
+  const { parts, sentence } = rankedFor(situation);
+  const offers = compact ? [] : quickChanges(situation);
+
+  const change = (next: Partial<Situation>): void => {
+    useTodayOverride.setState({ override: changeToday(profile, override, today, next) });
+  };
+
+  return (
+    <View
+      className={classes(
+        'rounded-lg border px-3',
+        changes ? 'border-accent bg-tint' : 'border-transparent bg-fill',
+      )}
+    >
+      <Touchable
+        aria-label={`${sentence}${changes ? ' Just for today.' : ''} Change`}
+        className="py-2"
+        onPress={() => setSheetOpen(true)}
+      >
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant={changes ? 'label' : 'detail'} tone={changes ? 'accent' : 'muted'}>
+            {changes ? 'Just for today' : 'Ranked for'}
+          </Text>
+          <Text variant="label" tone="accent" className="underline">
+            Change
+          </Text>
+        </View>
+        <Text variant="strong">{factLine(parts)}</Text>
+      </Touchable>
+      <View className={classes('flex-row flex-wrap gap-x-2 gap-y-1', offers.length > 0 && 'pb-2')}>
+        {offers.map(({ label, changes: next }) => (
+          <Button
+            key={label}
+            label={label}
+            aria-label={`${label} today`}
+            variant="outline"
+            size="small"
+            className="rounded-xl bg-card px-3"
+            onPress={() => change(next)}
+          />
+        ))}
+        {changes && (
+          <>
+            <Button label="Reset" variant="ghost" size="small" onPress={resetToday} />
+            <Button
+              label="Make this my default"
+              variant="ghost"
+              size="small"
+              busy={save.isPending}
+              onPress={() => save.mutate(changes, { onSuccess: resetToday })}
+            />
+          </>
+        )}
+      </View>
+      {changes && <RequestError error={save.error} />}
+      {sheetOpen && (
+        <SituationSheet situation={situation} onChange={change} onClose={() => setSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
