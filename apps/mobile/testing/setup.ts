@@ -16,3 +16,6 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+jest.mock('expo-video', () => require('./expo-video'));
+jest.mock('expo-file-system', () => require('./expo-file-system'));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
