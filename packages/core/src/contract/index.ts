@@ -1,3 +1,4 @@
+export * from './chat';
 export * from './curation';
 export * from './labels';
 export * from './limits';

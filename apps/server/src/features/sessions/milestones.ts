@@ -2,6 +2,7 @@ import { milestoneLabel } from '@veteran-fitness/core/progress';
 import type { Milestone, SavedSession } from '@veteran-fitness/core/schemas/sessions';
 import type { Database } from '../../platform/database/connection';
 import { milestoneAwards, posts, type ProfileRow } from '../../platform/database/schema';
+import { noticeMilestones } from '../notices/notices';
 
 type Awarded = Pick<SavedSession, 'milestones' | 'milestone_posts'>;
 
@@ -17,6 +18,7 @@ export async function awardMilestones(
     .values(reached.map((milestone) => ({ user_id: member.id, ...milestone })))
     .onConflictDoNothing()
     .returning({ type: milestoneAwards.type, value: milestoneAwards.value });
+  await noticeMilestones(tx, member.id, milestones);
   if (milestones.length === 0 || member.suspended) return { milestones, milestone_posts: [] };
 
   const rows = await tx
