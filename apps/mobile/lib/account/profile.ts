@@ -20,6 +20,8 @@ export function useProfile(): UseQueryResult<Profile> {
 export function useSaveProfile(): UseMutationResult<Profile, Error, ProfileChanges> {
   const client = useQueryClient();
   return useMutation({
+    // One at a time, so that a slow reply can't put back what a later save changed.
+    scope: { id: 'profile' },
     mutationFn: async (changes: ProfileChanges) => (await api.put<Profile>('/profile', changes)).data,
     onSuccess: async (profile) => {
       // A read that began before the save would otherwise put the old values back.
