@@ -21,4 +21,9 @@ const platformProject = (platform) => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(platformProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(platformProject),
+  globalSetup: '<rootDir>/testing/start-server.mjs',
+  globalTeardown: '<rootDir>/testing/stop-server.mjs',
+  testTimeout: 120_000,
+};
