@@ -4,6 +4,7 @@ export const LIMITS = {
   exerciseSec: 3600,
   restSec: 600,
   aliases: 20,
+  bulkChanges: 2000,
   signInCodeDigits: 6,
   chatMessagesPerWindow: 5,
   chatWindowSec: 10,

@@ -28,7 +28,10 @@ export const newExercise = exerciseChanges.extend(
     .shape,
 );
 
-const chosenIds = z.array(id).min(1).max(LIMITS.pageSize);
+const chosenIds = z
+  .array(id)
+  .min(1)
+  .max(LIMITS.bulkChanges, `Choose at most ${LIMITS.bulkChanges} at a time.`);
 export const exerciseFlagChanges = exerciseChanges
   .pick({ vetted: true, published: true })
   .extend({ ids: chosenIds });
@@ -121,7 +124,6 @@ export type StaffCatalogue = z.infer<typeof staffCatalogue>;
 export type Clip = z.infer<typeof clip>;
 export type ExerciseClips = z.infer<typeof exerciseClips>;
 export type ClipConfirmation = z.infer<typeof clipConfirmation>;
-export type StaffContent = z.infer<typeof authored>;
 export type ContentQuery = z.infer<typeof contentQuery>;
 export type MemberQuery = z.infer<typeof memberQuery>;
 export type StaffMember = z.infer<typeof staffMember>;
