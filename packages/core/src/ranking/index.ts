@@ -20,6 +20,7 @@ export {
 export { cardReasons, exerciseFit, exerciseSentence, routineFit, routineSentence, type Fit } from './fit';
 export { homeRoutines, type HomeGroup, type HomeNotice, type HomeRoutines } from './home';
 export {
+  eligibleExercises,
   exerciseFilterCounts,
   listExercises,
   listRoutines,
@@ -31,6 +32,7 @@ export { rankCatalogue, type Ranking } from './order';
 export { REASON_KINDS, type Reason } from './reasons';
 export { resolveSteps, type ResolvedItems, type ResolvedRoutine, type Step } from './resolve';
 export { sessionWindow, TOP_SCORE } from './score';
+export { singularsOf, wordsOf } from './spelling';
 export {
   changesInForce,
   changeToday,

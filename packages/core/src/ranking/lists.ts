@@ -3,6 +3,7 @@ import type { Entry, Shelf } from './catalogue';
 import { applyFilters, countChoices, type FilterCounts, type Filters } from './filters';
 import type { Ranking } from './order';
 import type { ResolvedRoutine } from './resolve';
+import { judgeExercise, PASSED } from './score';
 import { search } from './search';
 
 export type ListQuery = Partial<Filters> & { q?: string };
@@ -38,6 +39,13 @@ function count<Item>(shelf: Shelf<Item>, query: ListQuery): FilterCounts {
 
 export function listExercises(ranking: Ranking, query: ListQuery = {}): Listing<Exercise> {
   return list(ranking.catalogue.exercises, ranking.exerciseOrder(), query);
+}
+
+/** Those that pass the equipment gate, best fit first. */
+export function eligibleExercises({ exerciseOrder, needs }: Ranking): Exercise[] {
+  return exerciseOrder()
+    .filter(({ traits }) => judgeExercise(traits, needs) & PASSED.equipment)
+    .map(({ item }) => item);
 }
 
 export function listRoutines(ranking: Ranking, query: ListQuery = {}): Listing<ResolvedRoutine> {
