@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/http/feature';
 import { auth } from './auth/routes';
+import { catalogue } from './catalogue/routes';
 import { chat } from './chat/routes';
 import { help } from './coach/help-routes';
 import { feed } from './feed/routes';
@@ -9,18 +10,21 @@ import { webApps } from './meta/web-apps';
 import { notices } from './notices/routes';
 import { profile } from './profile/routes';
 import { reports } from './reports/routes';
+import { personalRoutines } from './routines/routes';
 import { sessions } from './sessions/routes';
 import { staff } from './staff/routes';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
   auth,
+  catalogue,
   chat,
   feed,
   help,
   media,
   meta,
   notices,
+  personalRoutines,
   profile,
   reports,
   sessions,

@@ -1,6 +1,7 @@
 export const LIMITS = {
   pageSize: 200,
   routineItems: 100,
+  personalRoutines: 100,
   exerciseSec: 3600,
   restSec: 600,
   aliases: 20,

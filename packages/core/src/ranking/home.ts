@@ -36,11 +36,11 @@ function noticeFor(
     const text =
       ranking.catalogue.routines.entries.length === 0
         ? 'There are no routines yet. You can generate a workout, or pick an exercise in the Library.'
-        : 'Every routine needs equipment that you don\'t have. Open one in the Library and choose "Make it fit", or generate a workout.';
+        : "Every routine needs equipment that you don't have. Open one in the Library and choose “Make it fit”, or generate a workout.";
     return { kind: 'none_eligible', text, nearest: null };
   }
   if (here.length === 0) {
-    const text = `No routine for your equipment can be done ${where} yet. These are the nearest: open one and choose "Make it fit".`;
+    const text = `No routine for your equipment can be done ${where} yet. These are the nearest: open one and choose “Make it fit”.`;
     return { kind: 'none_at_place', text, nearest: null };
   }
 
@@ -49,7 +49,7 @@ function noticeFor(
   if (judgeRoutine(nearest, traitsOf(nearest, nearest.categories), ranking.needs) & PASSED.length)
     return null;
   const takes = countOf(wholeMinutes(nearest.total_sec), 'minute');
-  const text = `No routine that you can do ${where} takes about ${session_minutes} minutes. The nearest is ${nearest.title}, at ${takes}.`;
+  const text = `No routine that you can do ${where} takes about ${session_minutes} minutes. The nearest is “${nearest.title}”, at ${takes}.`;
   return { kind: 'none_at_length', text, nearest };
 }
 

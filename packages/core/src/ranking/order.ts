@@ -41,7 +41,11 @@ function orderExercises(entries: Entry<Exercise>[], needs: Needs): Entry<Exercis
  * Each routine's tier, difficulty, distance from the target and place by title are packed into one number,
  * which the engine sorts natively. A comparison function would be interpreted on a phone.
  */
-function orderRoutines(entries: Entry<ResolvedRoutine>[], needs: Needs, targetSec: number): Entry<ResolvedRoutine>[] {
+function orderRoutines(
+  entries: Entry<ResolvedRoutine>[],
+  needs: Needs,
+  targetSec: number,
+): Entry<ResolvedRoutine>[] {
   const count = entries.length;
   const keys = new Float64Array(count);
   for (let index = 0; index < count; index++) {
@@ -63,6 +67,8 @@ export function rankCatalogue(catalogue: PreparedCatalogue, situation: Situation
     situation,
     needs,
     exerciseOrder: once(() => orderExercises(catalogue.exercises.entries, needs)),
-    routineOrder: once(() => orderRoutines(catalogue.routines.entries, needs, situation.session_minutes * 60)),
+    routineOrder: once(() =>
+      orderRoutines(catalogue.routines.entries, needs, situation.session_minutes * 60),
+    ),
   };
 }

@@ -43,7 +43,8 @@ const newWord = (): Word => ({ slots: [], followers: new Map() });
 function spellingsOf(words: Map<string, Word>): SearchableMap<null> {
   const spellings = new Set<string>();
   words.forEach(({ followers }, word) => {
-    for (let end = SHORTEST_WORD_WITH_A_SLIP - 1; end <= word.length; end++) spellings.add(word.slice(0, end));
+    for (let end = SHORTEST_WORD_WITH_A_SLIP - 1; end <= word.length; end++)
+      spellings.add(word.slice(0, end));
     followers.forEach((phrases) => {
       for (const { forms } of phrases) for (const form of forms) spellings.add(word + form);
     });
