@@ -1,4 +1,12 @@
-import { ANYWHERE, defineExercises, HOLD_SUPPORT, SEATED, SIT_FORWARD, SIT_TALL, STAND_TALL } from './define';
+import {
+  ANYWHERE,
+  defineExercises,
+  HOLD_SUPPORT,
+  SEATED,
+  SIT_FORWARD,
+  SIT_ANYWHERE,
+  STAND_TALL,
+} from './define';
 
 const BAND_CAUTION = 'Check the band for nicks first, and never let go of it while it is stretched.';
 const UNDERFOOT_CAUTION =
@@ -30,7 +38,7 @@ export const bands = defineExercises({ category: 'strength', locations: ANYWHERE
     title: 'Seated Band Pull-Apart',
     aliases: ['reverse fly', 'posture', 'upper body', 'wheelchair'],
     locations: SEATED,
-    steps: [SIT_TALL, ...PULL_APART],
+    steps: [SIT_ANYWHERE, ...PULL_APART],
     easier_way: 'Start with your hands wider apart.',
     caution: BAND_CAUTION,
   },

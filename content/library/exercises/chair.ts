@@ -1,4 +1,12 @@
-import { defineExercises, HIP_CAUTION, SEATED, SHOULDER_CAUTION, SIT_FORWARD, SIT_TALL } from './define';
+import {
+  defineExercises,
+  HIP_CAUTION,
+  SEATED,
+  SHOULDER_CAUTION,
+  SIT_FORWARD,
+  SIT_ANYWHERE,
+  SIT_TALL,
+} from './define';
 
 export const chair = defineExercises({ category: 'chair', locations: SEATED }, [
   {
@@ -56,7 +64,7 @@ export const chair = defineExercises({ category: 'chair', locations: SEATED }, [
     title: 'Seated Punches',
     aliases: ['chair boxing', 'jabs', 'cardio', 'upper body', 'wheelchair'],
     steps: [
-      SIT_TALL,
+      SIT_ANYWHERE,
       'Hold loose fists in front of your chest.',
       'Punch one arm smoothly forward, letting your chest turn a little.',
       'Draw it back, and change arms each time.',
@@ -69,7 +77,7 @@ export const chair = defineExercises({ category: 'chair', locations: SEATED }, [
     title: 'Seated Breaststroke',
     aliases: ['chair swimming', 'arm sweeps', 'upper body', 'wheelchair'],
     steps: [
-      SIT_TALL,
+      SIT_ANYWHERE,
       'Bring your hands together at your chest and reach them forward.',
       'Sweep your arms wide apart.',
       'Bend your elbows to bring your hands back in, and repeat.',
@@ -81,7 +89,7 @@ export const chair = defineExercises({ category: 'chair', locations: SEATED }, [
     title: 'Seated Overhead Reaches',
     aliases: ['ladder climb', 'apple picking', 'upper body', 'wheelchair'],
     steps: [
-      SIT_TALL,
+      SIT_ANYWHERE,
       'Bring your hands up in front of your shoulders.',
       'Reach one hand toward the ceiling, then lower it.',
       'Change arms each time.',

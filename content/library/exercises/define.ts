@@ -7,6 +7,7 @@ export const INDOORS: Location[] = ['home', 'gym'];
 
 export const SIT_TALL = 'Sit tall on a firm chair without wheels, feet flat.';
 export const SIT_FORWARD = 'Sit toward the front of a firm chair without wheels, feet flat.';
+export const SIT_ANYWHERE = 'Sit tall on a firm chair, or in a wheelchair with the brakes on.';
 export const STAND_TALL = 'Stand tall, feet hip-width apart and knees soft.';
 export const HOLD_SUPPORT = 'Face a counter or fixed rail and hold it with both hands.';
 

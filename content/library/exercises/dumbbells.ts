@@ -1,4 +1,12 @@
-import { defineExercises, INDOORS, SEATED, SHOULDER_CAUTION, SIT_TALL, STAND_TALL } from './define';
+import {
+  defineExercises,
+  INDOORS,
+  SEATED,
+  SHOULDER_CAUTION,
+  SIT_ANYWHERE,
+  SIT_TALL,
+  STAND_TALL,
+} from './define';
 
 const WEIGHT_CAUTION = 'Choose a weight that you can lift smoothly ten times, and do not hold your breath.';
 const BACK_CAUTION = 'Keep your back long, never rounded. Stop if it hurts.';
@@ -41,7 +49,7 @@ export const dumbbells = defineExercises(
       locations: SEATED,
       difficulty: 'moderate',
       steps: [
-        SIT_TALL,
+        SIT_ANYWHERE,
         'Hold a dumbbell beside each shoulder, palms forward.',
         'Breathe out and press them overhead, without arching your back.',
         'Lower them slowly to your shoulders.',

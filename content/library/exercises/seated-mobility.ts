@@ -4,6 +4,7 @@ import {
   SEATED,
   SHOULDER_CAUTION,
   SIT_FORWARD,
+  SIT_ANYWHERE,
   SIT_TALL,
   SPINE_CAUTION,
 } from './define';
@@ -133,7 +134,7 @@ export const seatedMobility = defineExercises({ category: 'mobility', locations:
     title: 'Seated Shoulder Stretch',
     aliases: ['cross-body stretch', 'arm stretch', 'upper body', 'wheelchair', 'cool-down'],
     steps: [
-      SIT_TALL,
+      SIT_ANYWHERE,
       'Bring one arm across your chest.',
       'Ease it closer with your other hand, just above the elbow.',
       'Hold for 10 seconds, then change arms.',

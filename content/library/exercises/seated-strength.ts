@@ -1,4 +1,4 @@
-import { defineExercises, SEATED, SHOULDER_CAUTION, SIT_FORWARD, SIT_TALL } from './define';
+import { defineExercises, SEATED, SHOULDER_CAUTION, SIT_FORWARD, SIT_ANYWHERE, SIT_TALL } from './define';
 
 export const seatedStrength = defineExercises({ category: 'strength', locations: SEATED }, [
   {
@@ -57,7 +57,7 @@ export const seatedStrength = defineExercises({ category: 'strength', locations:
     title: 'Seated Goalpost Press',
     aliases: ['cactus arms', 'overhead press', 'shoulders', 'upper body', 'wheelchair'],
     steps: [
-      SIT_TALL,
+      SIT_ANYWHERE,
       'Lift your elbows out to the sides, hands pointing up.',
       'Slowly press your hands overhead.',
       'Pull your elbows down again, squeezing your upper back.',
