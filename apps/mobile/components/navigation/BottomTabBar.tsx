@@ -7,6 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import { NoticeBar } from '@/components/community/NoticeBar';
 import { WorkoutBar } from '@/components/player/WorkoutBar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -37,6 +38,7 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
   if (useKeyboardShown()) return null;
   return (
     <View role="navigation" className="border-t border-line bg-page" style={{ paddingBottom: insets.bottom }}>
+      <NoticeBar />
       <WorkoutBar />
       <View role="tablist" className="flex-row">
         {TABS.map(({ name, label, icon }) => {

@@ -6,6 +6,10 @@ export const queryKeys = {
   personalRoutines: ['personal-routines'],
   progress: ['progress'],
   sessions: ['sessions'],
+  feed: ['feed'],
+  post: ['post'],
+  comments: ['comments'],
+  chat: ['chat'],
 } as const;
 
 /** The queries that are stored on the device, for use offline. Any other lives in memory only. */

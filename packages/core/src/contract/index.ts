@@ -1,4 +1,4 @@
-export * from './chat';
+export * from './community';
 export * from './curation';
 export * from './labels';
 export * from './limits';

@@ -1,4 +1,4 @@
-import { joinWithAnd } from '@veteran-fitness/core/contract';
+import { joinWithAnd, NOTICE_SETTINGS } from '@veteran-fitness/core/contract';
 import { milestoneLabel } from '@veteran-fitness/core/progress';
 import type { Page } from '@veteran-fitness/core/schemas/common';
 import type { Notice } from '@veteran-fitness/core/schemas/community';
@@ -9,11 +9,10 @@ import { keyset } from '../../platform/database/paging';
 import { comments, notices, profiles, type ProfileRow } from '../../platform/database/schema';
 
 export const NOTICES_KEPT = 20;
-const SETTINGS = { reply: 'notify_replies', milestone: 'notify_milestones' } as const;
 
 /** Leaves a notice for the member's app to collect, if their setting allows it. */
 export async function sendNotice(db: Database, notice: typeof notices.$inferInsert): Promise<void> {
-  const wanted = and(eq(profiles.id, notice.user_id), eq(profiles[SETTINGS[notice.kind]], true));
+  const wanted = and(eq(profiles.id, notice.user_id), eq(profiles[NOTICE_SETTINGS[notice.kind]], true));
   if ((await db.$count(profiles, wanted)) === 0) return;
   await db.insert(notices).values(notice);
 
@@ -43,7 +42,7 @@ export async function listNotices(
   query: { limit: number; cursor?: string },
 ): Promise<Page<Notice>> {
   const paging = keyset([notices.created_at, notices.id], query);
-  const kinds = notices.kind.enumValues.filter((kind) => member[SETTINGS[kind]]);
+  const kinds = notices.kind.enumValues.filter((kind) => member[NOTICE_SETTINGS[kind]]);
   const rows = await db
     .select(getTableColumns(notices))
     .from(notices)

@@ -1,0 +1,6 @@
+export interface Entitlements {
+  isActive(): boolean;
+}
+
+/** Nothing is sold, so every member has everything. */
+export const entitlements: Entitlements = { isActive: () => true };
