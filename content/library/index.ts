@@ -1,4 +1,4 @@
-import manifest from '../clips/manifest.json';
+import manifest from '../clips/manifest.json' with { type: 'json' };
 import type { StarterClip } from './types';
 
 export { starterExercises } from './exercises';

@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { version } from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import { serve } from './commands/serve';
 import { staff } from './commands/staff';
 import { StartError } from './platform/errors';
@@ -23,7 +23,7 @@ async function run(args: string[]): Promise<void> {
     case 'serve':
       return serve('production');
     case '--version':
-      return console.log(version);
+      return console.log(manifest.version);
     case '--help':
     case '-h':
       return console.log(USAGE);

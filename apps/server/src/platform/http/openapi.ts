@@ -2,13 +2,13 @@ import swagger from '@fastify/swagger';
 import { apiError } from '@veteran-fitness/core/schemas/common';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 
 export async function describeRoutes(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Veteran Fitness Coaching', version },
+      info: { title: 'Veteran Fitness Coaching', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform(input) {
