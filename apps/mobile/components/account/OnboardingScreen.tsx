@@ -25,7 +25,7 @@ export function OnboardingScreen(): ReactElement {
     else if (await trigger(fields)) setStep(step + 1);
   };
 
-  const footer = (
+  const onward = (
     <>
       {/* The last step scrolls, so its unanswered question may be out of sight. */}
       {isLast && !formState.isValid && formState.isSubmitted && (
@@ -46,7 +46,7 @@ export function OnboardingScreen(): ReactElement {
       key={step}
       title={`Step ${step + 1} of ${STEPS.length}`}
       onBack={step === 0 ? signOut : () => setStep(step - 1)}
-      footer={footer}
+      footer={!isLast && onward}
     >
       <View className="flex-row gap-1.5">
         {STEPS.map((_, index) => (
@@ -66,6 +66,8 @@ export function OnboardingScreen(): ReactElement {
             message="Check with your clinician before you start, above all after an injury or surgery."
           />
           <Notice message="Your milestones, such as a 7-day streak, are posted to the community feed under your display name. You can change that name, and these answers, in Profile." />
+          {/* Under the notes and not in the footer, so that no one saves without having passed them. */}
+          {onward}
         </>
       )}
     </Screen>

@@ -76,17 +76,9 @@ function AdaptedCopy({
     <Screen title={TITLE} footer={footer}>
       <Facts {...routine} title={title} seconds={routine.total_sec} />
       <FitBadges fit={routineFit(routine, ranking.situation)} />
-      <Card>
-        <Heading variant="subheading">{`${countOf(swaps.length, 'exercise')} swapped`}</Heading>
-        {swaps.map(({ from, sentence }) => (
-          <Text key={from.id} variant="detail">
-            {sentence}
-          </Text>
-        ))}
-        <Text variant="detail" tone="muted">
-          {`Nothing is harder than what it replaces. The original takes ${formatDuration(original.total_sec)}.`}
-        </Text>
-      </Card>
+      <Notice
+        message={`${countOf(swaps.length, 'exercise')} swapped, none for a harder one. The original takes ${formatDuration(original.total_sec)}.`}
+      />
       <Heading variant="subheading">Exercises, in order</Heading>
       <StepList
         steps={routine.steps}
@@ -100,6 +92,14 @@ function AdaptedCopy({
           );
         }}
       />
+      <Card>
+        <Heading variant="subheading">Why each was swapped</Heading>
+        {swaps.map(({ from, sentence }) => (
+          <Text key={from.id} variant="detail">
+            {sentence}
+          </Text>
+        ))}
+      </Card>
     </Screen>
   );
 }

@@ -18,8 +18,7 @@ export function SearchRow({ onOpenFilters }: { onOpenFilters: () => void }): Rea
   const active = activeFilterCount(filters);
   return (
     <View className="flex-row flex-wrap gap-2 px-4 pt-3">
-      <View className="shrink grow basis-[9rem] flex-row items-center rounded-md border border-edge bg-card pl-3">
-        <Icon shape={Search} tone="muted" size={20} />
+      <View className="shrink grow basis-[9rem] justify-center">
         <TextInput
           role="searchbox"
           aria-label="Search exercises and routines"
@@ -31,9 +30,20 @@ export function SearchRow({ onOpenFilters }: { onOpenFilters: () => void }): Rea
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          className="min-h-12 min-w-0 flex-1 rounded-md px-2 font-regular text-base text-ink"
+          className="min-h-12 rounded-md border border-edge bg-card pl-10 pr-12 font-regular text-base text-ink"
         />
-        {q !== '' && <IconButton label="Clear search" icon={X} tone="muted" onPress={() => setSearch('')} />}
+        <View className="pointer-events-none absolute left-3">
+          <Icon shape={Search} tone="muted" size={20} />
+        </View>
+        {q !== '' && (
+          <IconButton
+            label="Clear search"
+            icon={X}
+            tone="muted"
+            className="absolute right-0"
+            onPress={() => setSearch('')}
+          />
+        )}
       </View>
       <Button
         label={active > 0 ? `Filters (${active})` : 'Filters'}

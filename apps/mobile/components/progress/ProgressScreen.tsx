@@ -4,7 +4,7 @@ import { Screen } from '@/components/ui/Screen';
 import { PendingState } from '@/components/ui/States';
 import { monthOf, useMonthSessions } from '@/lib/progress/sessions';
 import { useProgress } from '@/lib/progress/useProgress';
-import { useToday } from '@/lib/progress/useToday';
+import { useToday } from '@/lib/use-today';
 import { DaySessions } from './DaySessions';
 import { MinutesChart } from './MinutesChart';
 import { MonthCalendar } from './MonthCalendar';

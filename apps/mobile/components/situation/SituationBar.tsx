@@ -1,5 +1,6 @@
 import type { Situation } from '@veteran-fitness/core/contract';
 import { changesInForce, changeToday, quickChanges, rankedFor } from '@veteran-fitness/core/ranking';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { factLine } from '@/components/catalogue/facts';
@@ -59,21 +60,25 @@ export function SituationBar({
         </View>
         <Text variant="strong">{factLine(parts)}</Text>
       </Touchable>
-      <View className={classes('flex-row flex-wrap gap-x-2 gap-y-1', offers.length > 0 && 'pb-2')}>
-        {offers.map(({ label, changes: next }) => (
-          <Button
-            key={label}
-            label={label}
-            aria-label={`${label} today`}
-            variant="outline"
-            size="small"
-            className="rounded-xl bg-card px-3"
-            onPress={() => change(next)}
-          />
-        ))}
-        {changes && (
-          <>
-            <Button label="Reset" variant="ghost" size="small" onPress={resetToday} />
+      {offers.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5 pb-3">
+          {offers.map(({ label, changes: next }) => (
+            <Button
+              key={label}
+              label={label}
+              aria-label={`${label} today`}
+              variant="outline"
+              size="small"
+              className="rounded-xl bg-card px-3"
+              onPress={() => change(next)}
+            />
+          ))}
+        </View>
+      )}
+      {changes && (
+        <View className="border-t border-line">
+          <View className="-mx-2 flex-row flex-wrap justify-between">
+            <Button label="Reset" icon={Undo2} variant="ghost" size="small" onPress={resetToday} />
             <Button
               label="Make this my default"
               variant="ghost"
@@ -81,10 +86,10 @@ export function SituationBar({
               busy={save.isPending}
               onPress={() => save.mutate(changes, { onSuccess: resetToday })}
             />
-          </>
-        )}
-      </View>
-      {changes && <RequestError error={save.error} />}
+          </View>
+          <RequestError error={save.error} />
+        </View>
+      )}
       {sheetOpen && (
         <SituationSheet situation={situation} onChange={change} onClose={() => setSheetOpen(false)} />
       )}

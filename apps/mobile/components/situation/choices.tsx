@@ -13,9 +13,9 @@ import {
 } from '@veteran-fitness/core/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Armchair from 'lucide-react-native/icons/armchair';
-import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal-start';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Building2 from 'lucide-react-native/icons/building-2';
-import Cable from 'lucide-react-native/icons/cable';
+import Loop from 'lucide-react-native/icons/infinity';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import House from 'lucide-react-native/icons/house';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
@@ -26,10 +26,10 @@ import { ChooseMany, ChooseOne, type ChoiceLayout, type Option } from '@/compone
 type Extras<Value extends string> = Record<Value, { hint?: string; icon?: LucideIcon }>;
 
 const EQUIPMENT_EXTRAS: Extras<Equipment> = {
-  bodyweight: { icon: PersonStanding, hint: 'A chair, wall or counter is all you need' },
-  bands: { icon: Cable },
+  bodyweight: { icon: PersonStanding, hint: 'A chair or a wall is enough' },
+  bands: { icon: Loop },
   dumbbells: { icon: Dumbbell },
-  pull_up_bar: { icon: BetweenHorizontalStart },
+  pull_up_bar: { icon: ArrowUpToLine },
   full_gym: { icon: Building2, hint: 'Counts as having everything' },
 };
 

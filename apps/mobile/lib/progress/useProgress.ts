@@ -6,7 +6,7 @@ import { api } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/query-keys';
 import { useQueueEntries } from '@/stores/queue';
 import { monthOf, useMonthSessions } from './sessions';
-import { useToday } from './useToday';
+import { useToday } from '@/lib/use-today';
 
 export interface ProgressResult {
   /** Undefined until the member's history has been fetched once. */

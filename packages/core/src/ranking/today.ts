@@ -1,5 +1,5 @@
 import { GEAR, LOCATION_LABELS, SESSION_LENGTHS, type Gear, type Situation } from '../contract';
-import { equipmentSummary, gearList, gearPhrase } from './words';
+import { equipmentSummary, gearPhrase } from './words';
 
 /** What is different on one day. The profile is untouched. Dates are the device's, like "2027-01-31". */
 export interface TodayOverride {
@@ -69,12 +69,12 @@ export function quickChanges(situation: Situation): QuickChange[] {
   const gear = gearOf(situation);
   const offers: (QuickChange | false)[] = [
     situation.session_minutes !== shortest && {
-      label: `Only ${shortest} minutes`,
+      label: `Only ${shortest} min`,
       changes: { session_minutes: shortest },
     },
     situation.location !== 'chair' && { label: LOCATION_LABELS.chair, changes: { location: 'chair' } },
     gear.length > 0 && {
-      label: gear.length > 1 || gear[0] === 'full_gym' ? 'Without equipment' : `Without my ${gearList(gear)}`,
+      label: gear.length === 1 && gear[0] === 'bands' ? 'No bands' : 'No equipment',
       changes: { equipment: ['bodyweight'] },
     },
   ];
