@@ -23,7 +23,7 @@ import {
 
 export const LEG: Bones = { upper: 42, lower: 41, fold: 1 };
 /** Points of the sole, from the ankle. */
-export const HEEL: Vec = [0, -8, -5];
+export const HEEL: Vec = [0, -8, -6];
 export const BALL: Vec = [0, -8, 12];
 const HIP: Vec = [9, 0, 0];
 /** A standing leg stops just short of locking. */

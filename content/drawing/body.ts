@@ -124,7 +124,7 @@ function trunkRings(skeleton: Skeleton, slices: Slice[], belly: number): Ring[] 
       const x = (halfWidth + paunch / 2) * sin(angle);
       const z = (cos(angle) > 0 ? front + paunch : -back) * Math.abs(cos(angle)) ** 0.85;
       // The top corners of the shirt follow the shoulders.
-      const pull = ease((height - 27) / 22) * (x / SHOULDER[0]) ** 2;
+      const pull = ease((height - 27) / 22) * ease(Math.abs(x) / (SHOULDER[0] + 3));
       return along(place(frame, [x, 0, z]), x > 0 ? leftShift : rightShift, pull);
     });
   });

@@ -91,9 +91,9 @@ export const bandUnderFeet = (skeleton: Skeleton): Surface[] =>
 
 export const bandBehindBack = (skeleton: Skeleton): Surface[] =>
   bandVia(skeleton, skeleton.chest, skeleton.chest, [
-    [17.6, -11, 0],
-    [16, -11, -8],
-    [7, -11, -12],
+    [17.8, -15, 0],
+    [16.5, -15, -8.5],
+    [7, -15, -12],
   ]);
 
 export function bandAroundThighs({ leftLeg, rightLeg }: Skeleton): Surface[] {

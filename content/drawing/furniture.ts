@@ -170,6 +170,6 @@ export const counter: Surface[] = [
 
 export const WALL_Z = 60;
 export const wall: Surface[] = [
-  box([-42, 0, WALL_Z], [42, 182, WALL_Z + 9], 0.8, PANEL),
-  box([-42.3, 0, WALL_Z - 1.2], [42.3, 9, WALL_Z + 9.3], 0.5, 0xfafafa),
+  box([-60, 0, WALL_Z], [60, 182, WALL_Z + 12], 0.8, 0xf6f3ff),
+  box([-60.3, 0, WALL_Z - 1.2], [60.3, 9, WALL_Z + 12.3], 0.5, WOOD),
 ];

@@ -74,10 +74,10 @@ function hair({ hairstyle, hair: colour }: Person): Surface[] {
     layer(level(CROWN), hairline, thickness, colour);
   const tiedBack: Line = [
     [0, 7.4],
-    [25, 7],
-    [75, 2],
-    [98, 1.6],
-    [125, -5],
+    [25, 6.2],
+    [72, 0],
+    [98, 0.6],
+    [125, -5.5],
     [180, -6.5],
   ];
   switch (hairstyle) {
@@ -124,14 +124,15 @@ function hair({ hairstyle, hair: colour }: Person): Surface[] {
             [0, 7],
             [25, 6.4],
             [54, 3],
-            [76, -7],
-            [180, -8],
+            [76, -5.5],
+            [120, -6],
+            [180, -6.5],
           ],
-          1.9,
+          2,
         ),
       ];
     case 'bun':
-      return [cap(tiedBack, 0.9), ellipsoid(child(ROOM, [0, 6, -11.5]), [4.4, 4.4, 4.2], colour, 16)];
+      return [cap(tiedBack, 1.4), ellipsoid(child(ROOM, [0, 12, -8.5]), [4.8, 4.6, 4.6], colour, 16)];
     case 'curls':
       return [cap(tiedBack, 2.6)];
   }
@@ -164,6 +165,7 @@ export function headSurfaces(person: Person): Surface[] {
   const { skin } = person;
   const face = [1, -1].flatMap((side) => [
     ellipsoid(child(ROOM, onSkull(side * 24, 0.8, -0.1), about(Y, side * 24)), [0.85, 1.05, 0.5], EYES),
+    ellipsoid(child(ROOM, onSkull(side * 24 + 1.5, 1.15, 0.3)), [0.26, 0.26, 0.2], 0xffffff, 6),
     tube([onSkull(side * 14, 3.6), onSkull(side * 25, 4), onSkull(side * 36, 3.4)], 0.36, person.hair, 6),
     ellipsoid(child(ROOM, onSkull(side * 93, -1), about(Y, side * -20)), [1.1, 2.5, 1.6], skin),
     ...(person.glasses ? glasses(side) : []),
@@ -186,7 +188,7 @@ export function headSurfaces(person: Person): Surface[] {
   return [
     layer(level(CROWN), level(CHIN), 0, skin),
     ellipsoid(child(ROOM, add(onSkull(0, -1.5), [0, 0, 0.1]), about(X, -22)), [1.35, 2.3, 1.5], skin),
-    tube(smile, 0.3, 0x7d3b3b, 6),
+    tube(smile, 0.33, 0x5e262c, 6),
     ...face,
     ...hair(person),
     ...(person.beard ? [beard] : []),

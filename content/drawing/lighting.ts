@@ -98,10 +98,13 @@ export function light(
     each.map((normal, side) => {
       const diffuse = mix(0.3, 1, ease((dot(normal, lamp) + 0.45) / 1.45));
       const rim = (1 - clamp(dot(normal, camera.back), 0, 1)) ** 3;
+      const point = rings[row]![side]!;
+      // From the side, the far limbs are dimmer, which tells left from right.
+      const nearness = clamp(point[0] * camera.back[0] * 0.014, -0.16, 0.04);
       return between(
         dark,
         bright,
-        diffuse - 0.28 * rim - 0.75 * occlusion(rings[row]![side]!, normal, occluders),
+        Math.min(1, diffuse + nearness - 0.28 * rim - 0.75 * occlusion(point, normal, occluders)),
       );
     }),
   );

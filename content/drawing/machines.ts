@@ -51,7 +51,7 @@ export function pullUpBar(height: number): Surface[] {
   ];
 }
 
-export const TOWER_Z = 84;
+const TOWER_Z = 84;
 const TOWER_HEIGHT = 190;
 const plates = (bottom: number, count: number): Surface[] =>
   spread(0, count - 1, count - 1).map((index) =>
@@ -59,7 +59,7 @@ const plates = (bottom: number, count: number): Surface[] =>
   );
 
 export function tower(pulley: Vec, height = TOWER_HEIGHT): Surface[] {
-  const armHeight = pulley[1] > 100 ? height : pulley[1] - 6;
+  const bracket: Vec = pulley[1] > 100 ? [0, height, TOWER_Z] : [0, 2.4, pulley[2]];
   return [
     ...onBothSides(
       tube(
@@ -79,7 +79,7 @@ export function tower(pulley: Vec, height = TOWER_HEIGHT): Surface[] {
         STEEL,
       ),
     ),
-    ...[2.4, armHeight, height].map((y) =>
+    ...[2.4, height].map((y) =>
       tube(
         [
           [-17, y, TOWER_Z],
@@ -89,14 +89,7 @@ export function tower(pulley: Vec, height = TOWER_HEIGHT): Surface[] {
         STEEL,
       ),
     ),
-    tube(
-      [
-        [0, armHeight, TOWER_Z],
-        [0, armHeight, pulley[2]],
-      ],
-      2.4,
-      STEEL,
-    ),
+    tube([bracket, add(pulley, [0, Math.sign(bracket[1] - pulley[1]) * 7, 0])], 2.4, STEEL),
     tube(
       [
         [0, 10, TOWER_Z],

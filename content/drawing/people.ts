@@ -23,17 +23,17 @@ export const PEOPLE: Person[] = [
     hairstyle: 'short',
     beard: true,
     shirt: 0x7c4be0,
-    trousers: 0x4b4b57,
+    trousers: 0x585866,
   },
   {
     build: 'woman',
     belly: 0.5,
     skin: 0xf1c3a2,
-    hair: 0xb9b9c4,
+    hair: 0xb9a58c,
     hairstyle: 'bob',
     glasses: true,
     shirt: 0x8b5cf6,
-    trousers: 0x3f4a63,
+    trousers: 0x4a5774,
   },
   {
     build: 'man',
@@ -47,11 +47,11 @@ export const PEOPLE: Person[] = [
   {
     build: 'woman',
     belly: 1,
-    skin: 0x86553a,
+    skin: 0x8f5b3e,
     hair: 0x2f2a2e,
     hairstyle: 'curls',
     shirt: 0x9b72f7,
-    trousers: 0x474754,
+    trousers: 0x555564,
   },
   {
     build: 'man',
@@ -61,7 +61,7 @@ export const PEOPLE: Person[] = [
     hairstyle: 'balding',
     glasses: true,
     shirt: 0x7550d8,
-    trousers: 0x46526b,
+    trousers: 0x4f5d7a,
   },
   {
     build: 'woman',
@@ -70,7 +70,7 @@ export const PEOPLE: Person[] = [
     hair: 0x5d4136,
     hairstyle: 'bun',
     shirt: 0x8b55dc,
-    trousers: 0x50505e,
+    trousers: 0x5b5b6b,
   },
   {
     build: 'woman',
@@ -79,6 +79,6 @@ export const PEOPLE: Person[] = [
     hair: 0x9c9ca8,
     hairstyle: 'bun',
     shirt: 0x7c5cf0,
-    trousers: 0x4b4b57,
+    trousers: 0x585866,
   },
 ];

@@ -9,7 +9,7 @@ import {
   uprightDumbbell,
 } from '../drawing/equipment';
 import { chair, rail, wheelchair } from '../drawing/furniture';
-import type { Motions } from './motion';
+import { ABOVE_SEAT, ABOVE_THIGHS, type Motions } from './motion';
 import {
   atRail,
   FRONT,
@@ -68,10 +68,11 @@ export const bandMotions: Motions = {
     steps: pullApart(inWheelchair),
   },
   'seated-band-chest-press': {
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 58,
     furniture: chair,
     equipment: bandBehindBack,
-    steps: armRepetition(sittingForward, thumbUp(24, -13, 20), thumbUp(17, -7, 59), { hunch: 1.5 }),
+    steps: armRepetition(sittingForward, thumbUp(25, -10, 20), thumbUp(17, -3, 59), { hunch: 1.5 }),
   },
   'seated-band-knee-openers': {
     view: 12,
@@ -104,11 +105,12 @@ export const bandMotions: Motions = {
 
 export const dumbbellMotions: Motions = {
   'seated-dumbbell-curl': {
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 40,
     furniture: chair,
     equipment: dumbbells,
     thumbnailAt: 1.6,
-    steps: curl(sitting, 17),
+    steps: curl(sitting, 21),
   },
   'seated-dumbbell-side-raise': {
     view: 15,
@@ -121,13 +123,20 @@ export const dumbbellMotions: Motions = {
     ),
   },
   'seated-dumbbell-press': {
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 22,
     furniture: wheelchair,
     equipment: dumbbells,
     thumbnailAt: 1.1,
     steps: overheadPress(inWheelchair, grip),
   },
-  'dumbbell-curl': { view: 40, equipment: dumbbells, thumbnailAt: 1.6, steps: curl(standing, 13, 16) },
+  'dumbbell-curl': {
+    thumbnailCloseUp: ABOVE_THIGHS,
+    view: 40,
+    equipment: dumbbells,
+    thumbnailAt: 1.6,
+    steps: curl(standing, 13, 16),
+  },
   'goblet-squat': {
     view: 52,
     equipment: uprightDumbbell,
@@ -144,11 +153,12 @@ export const dumbbellMotions: Motions = {
     steps: armRepetition(
       { ...standing, ...HINGE, sink: 4, lean: 50, hunch: 1.5 },
       arm({ forward: 48, out: 5, elbow: 6, grip }),
-      arm({ forward: -32, out: 14, elbow: 90, grip }),
+      arm({ forward: -38, out: 16, elbow: 108, grip }),
       { hunch: -2.5 },
     ),
   },
   'farmers-march': {
+    thumbnailAt: 4.25,
     view: 48,
     equipment: dumbbells,
     steps: bothSides([

@@ -1,7 +1,7 @@
 import { arm, arms, foot, hand, legs, mirror, type ArmPose, type Pose } from '../animation/pose';
 import { bothSides, move, type Step } from '../animation/timeline';
 import { chair, wheelchair } from '../drawing/furniture';
-import type { Motions } from './motion';
+import { ABOVE_SEAT, type Motions } from './motion';
 import {
   BACK,
   besideSeat,
@@ -46,11 +46,13 @@ const jackHalfway = jack(20, 3, arm({ out: 75, forward: 10, roll: 40, palm: 40, 
 
 export const chairMotions: Motions = {
   'seated-march': {
+    thumbnailAt: 2.25,
     view: 55,
     furniture: chair,
     steps: alternate(0.75, holdingSeat, { ...holdingSeat, rightLeg: underKnee(BACK, { y: 14, heel: 8 }) }),
   },
   'seated-heel-taps': {
+    thumbnailAt: 3,
     view: 60,
     furniture: chair,
     steps: alternate(1, forwardHoldingSeat, {
@@ -68,11 +70,15 @@ export const chairMotions: Motions = {
     }),
   },
   'seated-arm-swings': {
+    thumbnailAt: 1.5,
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 62,
     furniture: chair,
     steps: [move(0.75, swingingRight), move(0.75, mirror(swingingRight))],
   },
   'seated-punches': {
+    thumbnailAt: 2.25,
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 55,
     furniture: wheelchair,
     steps: alternate(0.75, guard, {
@@ -94,6 +100,7 @@ export const chairMotions: Motions = {
     ],
   },
   'seated-overhead-reaches': {
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 25,
     furniture: wheelchair,
     steps: alternate(
@@ -121,6 +128,7 @@ export const chairMotions: Motions = {
     ],
   },
   'seated-cross-march': {
+    thumbnailAt: 3.75,
     view: 35,
     furniture: chair,
     steps: alternate(

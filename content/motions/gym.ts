@@ -11,7 +11,7 @@ const LOW_BAR = 186;
 const HIGH_BAR = 218;
 const OVERHEAD_PULLEY: Vec = [0, 183, 16];
 const FRONT_PULLEY: Vec = [0, 183, 52];
-const LOW_PULLEY: Vec = [0, 62, 72];
+const LOW_PULLEY: Vec = [0, 62, 70];
 
 const overhead = (at: Vec): ArmPose =>
   hand('room', at, [0, 0, 1], { fingers: [-0.05, 1, 0.1], elbow: [1, -0.6, 0.35], grip });
@@ -59,6 +59,7 @@ export const gymMotions: Motions = {
     steps: stretch(underBar, { ...underBar, z: -8, sink: 15, lean: 3 }),
   },
   'hanging-knee-raise': {
+    thumbnailCloseUp: [55, Infinity],
     view: 52,
     furniture: pullUpBar(HIGH_BAR),
     steps: repetition(hanging, {
@@ -70,6 +71,7 @@ export const gymMotions: Motions = {
     }),
   },
   'pull-up': {
+    thumbnailCloseUp: [130, Infinity],
     view: 32,
     furniture: pullUpBar(HIGH_BAR),
     steps: [
@@ -104,7 +106,7 @@ export const gymMotions: Motions = {
   'triceps-pushdown': {
     view: 74,
     furniture: tower(FRONT_PULLEY),
-    equipment: cable(FRONT_PULLEY, 24, 60),
+    equipment: cable(FRONT_PULLEY, 24, 70),
     thumbnailAt: 0.9,
     steps: [
       trace(6, (t) => {

@@ -2,6 +2,12 @@ import type { Skeleton } from '../animation/skeleton';
 import type { Step } from '../animation/timeline';
 import type { Surface } from '../drawing/surface';
 
+type Heights = [bottom: number, top: number];
+
+export const ABOVE_SEAT: Heights = [38, Infinity];
+export const ABOVE_THIGHS: Heights = [66, Infinity];
+export const LOWER_LEGS: Heights = [-Infinity, 68];
+
 /** How one exercise is demonstrated. */
 export interface Motion {
   /** One loop, at the exercise's real tempo. */
@@ -13,11 +19,14 @@ export interface Motion {
   furniture?: Surface[];
   /** Whatever moves with the figure, such as a band or weights. */
   equipment?: (skeleton: Skeleton) => Surface[];
+  /** Arrows and floor marks. */
+  cues?: Surface[];
   onMat?: boolean;
   /** Frames only what lies between these heights, for a small movement. */
-  closeUp?: [bottom: number, top: number];
+  closeUp?: Heights;
   /** The second that the thumbnail shows; otherwise the end of the first step. */
   thumbnailAt?: number;
+  thumbnailCloseUp?: Heights;
 }
 
 /** By exercise slug. */

@@ -1,8 +1,9 @@
 import { arm, arms, leg, type Pose } from '../animation/pose';
-import { cos, ease, sin } from '../animation/space';
+import { cos, ease, sin, X, Y, Z } from '../animation/space';
 import { bothSides, hold, move, trace } from '../animation/timeline';
 import { chair } from '../drawing/furniture';
-import type { Motions } from './motion';
+import { arc, twoWayArrow } from '../drawing/cues';
+import { ABOVE_SEAT, type Motions } from './motion';
 import {
   armsCrossed,
   FRONT,
@@ -38,6 +39,8 @@ const circling = (angle: number): Pose => ({
 
 export const seatedBalanceMotions: Motions = {
   'seated-weight-shifts': {
+    cues: twoWayArrow(arc([0, 52, FRONT], 95, [Y, X], -12, 12)),
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 0,
     furniture: chair,
     steps: [1, -1].flatMap((side) => thereAndBack(crossed, { ...crossed, ...onOneHip(side) })),
@@ -80,6 +83,8 @@ export const seatedBalanceMotions: Motions = {
     ]),
   },
   'seated-trunk-circles': {
+    cues: twoWayArrow(arc([0, 80, 8], 37, [Z, X], -130, 130)),
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 25,
     elevation: 18,
     furniture: chair,
@@ -92,10 +97,11 @@ export const seatedBalanceMotions: Motions = {
     ]),
   },
   'seated-knee-lift-hold': {
+    thumbnailAt: 7.25,
     view: 38,
     furniture: chair,
     steps: bothSides([
-      move(1.25, { ...armsLow, rightLeg: underKnee(FRONT, { y: 13 }) }),
+      move(1.25, { ...armsLow, rightLeg: underKnee(FRONT, { y: 15 }) }),
       hold(3),
       move(1.25, armsLow),
       hold(0.5),

@@ -1,8 +1,9 @@
 import { arm, arms, foot, hand, leg, type Pose } from '../animation/pose';
-import { cos, sin } from '../animation/space';
+import { cos, sin, X, Y, Z } from '../animation/space';
 import { bothSides, hold, move, trace } from '../animation/timeline';
 import { chair, wheelchair } from '../drawing/furniture';
-import type { Motions } from './motion';
+import { arc, arrow, twoWayArrow } from '../drawing/cues';
+import { ABOVE_SEAT, ABOVE_THIGHS, LOWER_LEGS, type Motions } from './motion';
 import {
   besideSeat,
   holdingSeat,
@@ -16,14 +17,13 @@ import {
 } from './stances';
 import { chestStretch, sideBends, trunkTurns } from './upper-body';
 
-const HEAD_AND_SHOULDERS: [number, number] = [62, 140];
 const footUp = (ankle: number): Pose => ({
   ...holdingSeat,
   rightLeg: leg({ forward: 88, out: 4, knee: 35, ankle }),
 });
 const pump = [move(1, footUp(38)), move(1, footUp(-18))];
 const atEdge = { ...seatedAt(15), ...arms(onThigh(20)) };
-const legOut = { ...atEdge, rightLeg: foot(12, 88, { heel: -55, toeOut: 2 }) };
+const legOut = { ...atEdge, rightLeg: foot(12, 89.5, { heel: -55, toeOut: 2 }) };
 const armForward = {
   ...inWheelchair,
   rightArm: hand('chest', [8, -6, 56], [-1, 0, 0], { elbow: [1, -0.5, 0] }),
@@ -42,21 +42,23 @@ const armAcross = {
 
 export const seatedMobilityMotions: Motions = {
   'seated-neck-turns': {
+    cues: twoWayArrow(arc([0, 139, -14], 22, [Z, X], -38, 38), 0.7),
     view: 0,
     furniture: chair,
-    closeUp: HEAD_AND_SHOULDERS,
+    closeUp: ABOVE_THIGHS,
     steps: bothSides(thereAndBack(sitting, { ...sitting, headTurn: -62 })),
   },
   'seated-neck-stretch': {
     view: 0,
     furniture: chair,
-    closeUp: [38, 140],
+    closeUp: ABOVE_SEAT,
     steps: bothSides(stretch(holdingSeat, { ...holdingSeat, headTilt: 32 })),
   },
   'seated-shoulder-rolls': {
-    view: 40,
+    cues: arrow(arc([-30, 102, -8], 9, [Z, Y], -70, 200), 0.8),
+    view: 52,
     furniture: chair,
-    closeUp: HEAD_AND_SHOULDERS,
+    closeUp: ABOVE_THIGHS,
     thumbnailAt: 2,
     steps: [
       trace(4, (t) => ({
@@ -68,8 +70,20 @@ export const seatedMobilityMotions: Motions = {
       })),
     ],
   },
-  'seated-trunk-twist': { view: 0, elevation: 14, furniture: chair, steps: trunkTurns(sittingForward, 0) },
-  'seated-side-bend': { view: 8, furniture: chair, steps: sideBends(holdingSeat, 0) },
+  'seated-trunk-twist': {
+    cues: twoWayArrow(arc([0, 72, -6], 42, [Z, X], -42, 42)),
+    thumbnailCloseUp: ABOVE_SEAT,
+    view: 0,
+    elevation: 14,
+    furniture: chair,
+    steps: trunkTurns(sittingForward, 0),
+  },
+  'seated-side-bend': {
+    thumbnailCloseUp: ABOVE_SEAT,
+    view: 8,
+    furniture: chair,
+    steps: sideBends(holdingSeat, 0),
+  },
   'seated-chest-stretch': { view: 32, furniture: chair, steps: chestStretch(sittingForward) },
   'seated-cat-cow': {
     view: 80,
@@ -83,6 +97,8 @@ export const seatedMobilityMotions: Motions = {
     ],
   },
   'seated-ankle-pumps': {
+    cues: twoWayArrow(arc([-12, 26, 70], 33, [Z, Y], -12, 42), 0.9),
+    thumbnailCloseUp: LOWER_LEGS,
     view: 72,
     furniture: chair,
     thumbnailAt: 2.75,
@@ -98,7 +114,7 @@ export const seatedMobilityMotions: Motions = {
     view: 0,
     furniture: wheelchair,
     thumbnailAt: 2.25,
-    closeUp: [38, 140],
+    closeUp: ABOVE_SEAT,
     steps: bothSides(stretch(inWheelchair, armForward, armAcross)),
   },
 };

@@ -1,7 +1,8 @@
 import { arm, leg, legs } from '../animation/pose';
 import { bothSides } from '../animation/timeline';
 import { chair, wheelchair } from '../drawing/furniture';
-import type { Motions } from './motion';
+import { arrow } from '../drawing/cues';
+import { ABOVE_SEAT, LOWER_LEGS, type Motions } from './motion';
 import {
   armsCrossed,
   besideSeat,
@@ -31,6 +32,11 @@ export const seatedStrengthMotions: Motions = {
     ),
   },
   'seated-heel-raises': {
+    cues: arrow([
+      [-20, 4, 33],
+      [-20, 18, 33],
+    ]),
+    thumbnailCloseUp: LOWER_LEGS,
     view: 72,
     furniture: chair,
     steps: repetition(
@@ -39,10 +45,11 @@ export const seatedStrengthMotions: Motions = {
     ),
   },
   'seated-shoulder-blade-squeeze': {
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 112,
     furniture: chair,
     steps: armRepetition(
-      { ...sittingForward, hunch: 2 },
+      { ...seatedAt(11), hunch: 2 },
       arm({ forward: 68, out: 4, elbow: 14, grip: 0.7 }),
       arm({ forward: -38, out: 18, elbow: 112, grip: 0.7 }),
       { hunch: -3, bend: -5 },
@@ -54,6 +61,7 @@ export const seatedStrengthMotions: Motions = {
     steps: armRepetition(sitting, besideSeat, arm({ forward: 106, out: 10, elbow: 8, grip: 0.1 })),
   },
   'seated-goalpost-press': {
+    thumbnailCloseUp: ABOVE_SEAT,
     view: 18,
     furniture: wheelchair,
     thumbnailAt: 5,

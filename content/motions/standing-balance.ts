@@ -1,7 +1,8 @@
 import { arm, foot, leg, legs, mirror, type Pose } from '../animation/pose';
 import { bothSides, hold, move } from '../animation/timeline';
 import { counter, rail, sideRail } from '../drawing/furniture';
-import type { Motions } from './motion';
+import { arrow, floorSpot, twoWayArrow } from '../drawing/cues';
+import { LOWER_LEGS, type Motions } from './motion';
 import { atCounter, atRail, besideRail, ON_LEFT_LEG, onRail, stretch, thereAndBack } from './stances';
 
 /** Changes legs, while the same hand stays on the rail. */
@@ -12,6 +13,11 @@ const onLeftLeg = { ...atRail, ...ON_LEFT_LEG };
 const narrow = { ...besideRail, rightArm: arm({ out: 14 }), ...legs(foot(7, 0, { toeOut: 0 })) };
 const stepping = { ...narrow, x: 5, z: 4, rightLeg: foot(5, 20, { y: 4, toeOut: 0 }) };
 const tandem = { ...narrow, x: 7, z: 13, rightLeg: foot(-7, 26.5, { toeOut: 0 }) };
+const TAPS = [
+  [10, 26],
+  [38, 0],
+  [10, -36],
+] as const;
 const tap = (x: number, z: number): Pose => ({
   ...onLeftLeg,
   sink: 1.5,
@@ -35,6 +41,13 @@ function sideways(left: number, right: number): Pose {
 
 export const standingBalanceMotions: Motions = {
   'standing-weight-shifts': {
+    cues: twoWayArrow(
+      [
+        [-20, 182, 2],
+        [20, 182, 2],
+      ],
+      1.3,
+    ),
     view: 12,
     furniture: rail(58),
     steps: bothSides(
@@ -42,7 +55,7 @@ export const standingBalanceMotions: Motions = {
     ),
   },
   'one-leg-stand': {
-    view: 52,
+    view: 66,
     furniture: rail(),
     thumbnailAt: 2.25,
     steps: bothSides(
@@ -53,13 +66,21 @@ export const standingBalanceMotions: Motions = {
     ),
   },
   'heel-to-toe-stand': {
-    view: 58,
+    thumbnailCloseUp: LOWER_LEGS,
+    view: 68,
     elevation: 14,
     furniture: sideRail,
     thumbnailAt: 2.25,
     steps: bothSides(stretch(narrow, stepping, tandem), otherLeg),
   },
   'sideways-walk': {
+    cues: twoWayArrow(
+      [
+        [-42, 2, 34],
+        [42, 2, 34],
+      ],
+      1.3,
+    ),
     view: 8,
     furniture: rail(78),
     steps: bothSides(
@@ -67,6 +88,13 @@ export const standingBalanceMotions: Motions = {
     ),
   },
   'heel-toe-rocks': {
+    cues: [-15, 29].flatMap((z) =>
+      arrow([
+        [-14, 5, z],
+        [-14, 19, z],
+      ]),
+    ),
+    thumbnailCloseUp: LOWER_LEGS,
     view: 82,
     furniture: counter,
     thumbnailAt: 4.25,
@@ -80,22 +108,20 @@ export const standingBalanceMotions: Motions = {
     ]),
   },
   'clock-taps': {
-    view: 38,
-    elevation: 18,
-    furniture: rail(62),
+    cues: [-1, 1].flatMap((side) => TAPS.map(([x, z]) => floorSpot(side * (x + 1), z + 17))),
+    view: 24,
+    elevation: 20,
+    furniture: rail(76),
     thumbnailAt: 4.25,
     steps: bothSides([
       move(1, hovering),
-      ...[tap(10, 24), tap(38, 0), tap(10, -34)].flatMap((pose) => [
-        move(1, pose),
-        hold(0.25),
-        move(1, hovering),
-      ]),
+      ...TAPS.flatMap(([x, z]) => [move(1, tap(x, z)), hold(0.25), move(1, hovering)]),
       move(1.25, atRail),
       hold(1),
     ]),
   },
   'slow-march': {
+    thumbnailAt: 7.75,
     view: 62,
     furniture: sideRail,
     steps: bothSides(

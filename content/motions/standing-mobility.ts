@@ -1,8 +1,9 @@
 import { arm, arms, foot, leg, legs, type Pose } from '../animation/pose';
-import { cos, ease, sin } from '../animation/space';
+import { cos, ease, sin, X, Y, Z } from '../animation/space';
 import { bothSides, hold, move, trace } from '../animation/timeline';
 import { counter, rail } from '../drawing/furniture';
-import type { Motions } from './motion';
+import { arc, twoWayArrow } from '../drawing/cues';
+import { ABOVE_THIGHS, type Motions } from './motion';
 import { atCounter, atRail, ON_LEFT_LEG, onHip, standing, standingWide, stretch } from './stances';
 import { breath, chestStretch, sideBends, trunkTurns } from './upper-body';
 
@@ -21,7 +22,7 @@ const armsCircling = (angle: number): Pose => ({
 const handsOnHips = { ...standingWide, ...arms(onHip), sink: 1.2 };
 const hipsCircling = (angle: number): Pose => ({
   ...handsOnHips,
-  x: -9 * sin(angle),
+  x: -11 * sin(angle),
   z: 1 + 7 * cos(angle),
   tilt: -5 * sin(angle),
   sideBend: -5 * sin(angle),
@@ -29,13 +30,13 @@ const hipsCircling = (angle: number): Pose => ({
   lean: 2 - 7 * cos(angle),
   nod: 5 * cos(angle),
 });
-const armsLength = { ...atRail, z: -5, lean: 3, ...legs(foot(10, -7)) };
+const armsLength = { ...atRail, z: -7, lean: 5, ...legs(foot(10, -8)) };
 const swinging = (angle: number): Pose => ({
   ...armsLength,
   ...ON_LEFT_LEG,
   tilt: -3,
   rightLeg: leg({
-    forward: 5 + 24 * sin(angle) + 11 * cos(angle) ** 2,
+    forward: 10 + 26 * sin(angle) + 11 * cos(angle) ** 2,
     out: 5,
     knee: 8 + 26 * cos(angle) ** 2,
     ankle: -8,
@@ -43,16 +44,22 @@ const swinging = (angle: number): Pose => ({
 });
 const closeToCounter = { ...atCounter, z: 4, ...legs(foot(10, 2, { toeOut: 2 })) };
 const footBack = { ...closeToCounter, z: -12, lean: 12, rightLeg: foot(10, -38, { toeOut: 2 }) };
-const heelForward = { ...armsLength, x: 3, z: -6, rightLeg: foot(10, 22, { heel: -30, toeOut: 2 }) };
+const heelForward = { ...armsLength, x: 3, z: -9, lean: 8, rightLeg: foot(10, 19, { heel: -30, toeOut: 2 }) };
 
 export const standingMobilityMotions: Motions = {
-  'march-in-place': { view: 52, steps: bothSides([move(0.625, kneeUp), move(0.625, marching)]) },
+  'march-in-place': {
+    thumbnailAt: 1.875,
+    view: 52,
+    steps: bothSides([move(0.625, kneeUp), move(0.625, marching)]),
+  },
   'arm-circles': {
-    view: 30,
+    cues: [-91, 91].flatMap((x) => twoWayArrow(arc([x, 119, 13], 20, [Y, Z], -150, 150))),
+    view: 36,
     thumbnailAt: 1.6,
     steps: [trace(5, (t) => armsCircling(ease(t) * 720)), trace(5, (t) => armsCircling(-ease(t) * 720))],
   },
   'hip-circles': {
+    cues: twoWayArrow(arc([0, 84, 1], 36, [Z, X], -125, 125), 1.3),
     view: 22,
     elevation: 14,
     thumbnailAt: 3,
@@ -64,11 +71,17 @@ export const standingMobilityMotions: Motions = {
     ]),
   },
   'standing-side-bend': { view: 5, steps: sideBends({ ...standingWide, ...arms(onHip) }, 4) },
-  'standing-trunk-turns': { view: 0, steps: trunkTurns(standingWide, 12) },
+  'standing-trunk-turns': {
+    elevation: 14,
+    cues: twoWayArrow(arc([0, 106, -12], 42, [Z, X], -42, 42), 1.3),
+    thumbnailCloseUp: ABOVE_THIGHS,
+    view: 0,
+    steps: trunkTurns(standingWide, 12),
+  },
   'leg-swings': {
-    view: 66,
+    view: 80,
     furniture: rail(),
-    thumbnailAt: 1.5,
+    thumbnailAt: 1.625,
     steps: bothSides([
       move(1, swinging(0)),
       trace(7.5, (t) => swinging(t * 1080)),
@@ -83,10 +96,10 @@ export const standingMobilityMotions: Motions = {
     steps: bothSides(stretch(closeToCounter, footBack, { ...footBack, z: -4, lean: 19, nod: -10 })),
   },
   'standing-hamstring-stretch': {
-    view: 72,
+    view: 80,
     furniture: rail(),
     thumbnailAt: 2.25,
-    steps: bothSides(stretch(armsLength, heelForward, { ...heelForward, z: -20, lean: 38, nod: -16 })),
+    steps: bothSides(stretch(armsLength, heelForward, { ...heelForward, z: -27, lean: 36, nod: -16 })),
   },
   'standing-chest-stretch': { view: 32, steps: chestStretch(standing) },
   'reach-and-breathe': {

@@ -2,7 +2,8 @@ import { arm, arms, foot, hand, leg, legs, type Pose } from '../animation/pose';
 import { sin } from '../animation/space';
 import { bothSides, hold, move } from '../animation/timeline';
 import { chair, counter, rail, wall, WALL_Z } from '../drawing/furniture';
-import type { Motions } from './motion';
+import { arrow } from '../drawing/cues';
+import { LOWER_LEGS, type Motions } from './motion';
 import {
   armsCrossed,
   atCounter,
@@ -32,7 +33,7 @@ const plank = (stance: Pose, ankleZ: number, lean: number, heel = 0): Pose => ({
 const atWall = {
   ...standing,
   ...arms(
-    hand('room', [24, 134, WALL_Z + 0.9], [0, 0, 1], {
+    hand('room', [24, 139, WALL_Z + 0.9], [0, 0, 1], {
       fingers: [0, 1, 0],
       elbow: [0.6, -1, -0.2],
       grip: 0.02,
@@ -84,7 +85,7 @@ export const standingStrengthMotions: Motions = {
     steps: repetition(atCounter, { ...atCounter, z: -13, sink: 9, lean: 25, nod: -15 }),
   },
   'wall-push-up': {
-    view: 84,
+    view: 104,
     furniture: wall,
     steps: repetition(plank(atWall, -12, 8.5), plank(atWall, -12, 18.5)),
   },
@@ -94,6 +95,11 @@ export const standingStrengthMotions: Motions = {
     steps: repetition(plank(atCounter, -75, 28, 22), plank(atCounter, -75, 38, 24)),
   },
   'heel-raises': {
+    cues: arrow([
+      [-14, 4, -14],
+      [-14, 20, -14],
+    ]),
+    thumbnailCloseUp: LOWER_LEGS,
     view: 76,
     furniture: counter,
     steps: repetition(atCounter, { ...atCounter, z: 10, ...legs(foot(10, 0, { heel: 34 })) }),
@@ -125,14 +131,14 @@ export const standingStrengthMotions: Motions = {
       thereAndBack(atCounter, { ...onLeftLeg, rightLeg: leg({ forward: 2, out: 3, knee: 92, ankle: 5 }) }),
     ),
   },
-  'hip-hinge': { view: 75, steps: repetition(crossed, { ...crossed, ...HINGE }) },
+  'hip-hinge': { view: 75, steps: repetition(crossed, { ...crossed, ...HINGE, lean: 48 }) },
   'split-squat': {
     view: 74,
     furniture: rail(),
     thumbnailAt: 3.25,
     steps: bothSides([
       move(1.5, split),
-      move(1.75, { ...split, z: -19, sink: 22, lean: 14, rightLeg: foot(10, -58, { heel: 62, toeOut: 2 }) }),
+      move(1.75, { ...split, z: -22, sink: 20, lean: 14, rightLeg: foot(10, -58, { heel: 62, toeOut: 2 }) }),
       hold(0.5),
       move(1.75, split),
       move(1.5, closeToRail),

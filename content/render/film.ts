@@ -50,6 +50,7 @@ export function film(
     ...bodySurfaces(skeleton, person, head),
     ...(motion.equipment?.(skeleton) ?? []),
     ...(motion.furniture ?? []),
+    ...(motion.cues ?? []),
   ];
   const points = framedTimes.flatMap((seconds) =>
     surfacesOf(skeletonAt(motion, seconds)).flatMap(({ rings }) => rings.flat()),

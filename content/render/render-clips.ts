@@ -11,7 +11,7 @@ import { encode } from './ffmpeg';
 import { film, frameTimes, thumbnailTime } from './film';
 
 const VIDEO = { width: 720, height: 540 };
-const THUMBNAIL = { width: 480, height: 360 };
+const THUMBNAIL = { width: 320, height: 320 };
 /** Some players stutter when a clip starts again, so a short loop is repeated within its file. */
 const MIN_CLIP_SEC = 4;
 /** x264's quality settings, from best to smallest. */
@@ -38,7 +38,12 @@ async function renderVideo({ slug, motion, person }: Demonstration, file: string
 
 async function renderThumbnail({ motion, person }: Demonstration, file: string): Promise<Buffer> {
   const seconds = thumbnailTime(motion);
-  await encode([film(motion, person, THUMBNAIL, [seconds])(seconds)], THUMBNAIL, ['-q:v', '3', file]);
+  const closeUp = motion.thumbnailCloseUp ?? motion.closeUp;
+  await encode([film({ ...motion, closeUp }, person, THUMBNAIL, [seconds])(seconds)], THUMBNAIL, [
+    '-q:v',
+    '3',
+    file,
+  ]);
   return readFile(file);
 }
 

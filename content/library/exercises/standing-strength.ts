@@ -42,7 +42,7 @@ export const standingStrength = defineExercises({ category: 'strength', location
     title: 'Wall Push-Up',
     aliases: ['wall press', 'press-up', 'chest', 'arms'],
     steps: [
-      "Stand at arm's length from a wall, palms on it at chest height.",
+      "Stand at arm's length from a wall, palms on it at shoulder height.",
       'Bend your elbows to bring your chest toward the wall, body straight.',
       'Breathe out as you press away.',
     ],
