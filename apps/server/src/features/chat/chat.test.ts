@@ -7,7 +7,8 @@ import { chatMessages, profiles } from '../../platform/database/schema';
 import { bodyOf, createClient, startServer, type Member } from '../../testing';
 import { useServer } from '../../testing/use-server';
 import { setHidden } from '../community/moderation';
-import { badTexts, joinChat } from '../community/testing/samples';
+import { joinChat } from '../community/testing/join-chat';
+import { badTexts } from '../community/testing/writing';
 import { CHAT } from './messages';
 import { HEARTBEAT_MS, MAX_UNSENT_BYTES } from './room';
 

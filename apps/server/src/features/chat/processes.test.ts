@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { HAS_POSTGRES, onPostgres, spawnServer, type ServerProcess } from '../../testing';
 import { useServer } from '../../testing/use-server';
 import { setHidden } from '../community/moderation';
-import { joinChat } from '../community/testing/samples';
+import { joinChat } from '../community/testing/join-chat';
 
 const here = useServer();
 // The embedded database belongs to one process, so there both ends are this server.

@@ -5,7 +5,7 @@ import { profiles } from '../../platform/database/schema';
 import { bodyOf, type Member } from '../../testing';
 import { useServer } from '../../testing/use-server';
 import { setHidden } from '../community/moderation';
-import { badTexts, commentOn, postBy } from '../community/testing/samples';
+import { badTexts, commentOn, postBy } from '../community/testing/writing';
 
 const server = useServer();
 const two = () =>

@@ -5,7 +5,7 @@ import { ApiError } from '../../platform/errors';
 import { onPostgres } from '../../testing';
 import { useServer } from '../../testing/use-server';
 import { setHidden } from '../community/moderation';
-import { commentOn, postBy } from '../community/testing/samples';
+import { commentOn, postBy } from '../community/testing/writing';
 
 // The embedded database runs these one at a time. On Postgres they truly race.
 const server = useServer();

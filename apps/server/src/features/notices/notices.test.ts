@@ -5,7 +5,7 @@ import { pushTokens } from '../../platform/database/schema';
 import { bodyOf, type Member } from '../../testing';
 import { useServer } from '../../testing/use-server';
 import { setHidden } from '../community/moderation';
-import { commentOn, postBy } from '../community/testing/samples';
+import { commentOn, postBy } from '../community/testing/writing';
 import { NOTICES_KEPT } from './notices';
 
 const server = useServer();

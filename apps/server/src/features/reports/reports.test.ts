@@ -3,7 +3,8 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { reports } from '../../platform/database/schema';
 import { useServer } from '../../testing/use-server';
-import { commentOn, joinChat, postBy } from '../community/testing/samples';
+import { joinChat } from '../community/testing/join-chat';
+import { commentOn, postBy } from '../community/testing/writing';
 
 const server = useServer();
 const reportsOn = (id: string) => server.db.select().from(reports).where(eq(reports.target_id, id));
