@@ -19,3 +19,8 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-video', () => require('./expo-video'));
 jest.mock('expo-file-system', () => require('./expo-file-system'));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+// expo-router's test library swaps in Reanimated's own mock, which lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
