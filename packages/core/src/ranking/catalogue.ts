@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS, DIFFICULTIES, EQUIPMENT_LABELS, type Category, type Gear } from '../contract';
 import type { Exercise, Routine, RoutineItem } from '../schemas/catalogue';
-import { once } from './once';
+import { once } from './lazy';
 import { resolveSteps, type ResolvedItems, type ResolvedRoutine, type Step } from './resolve';
 import { fold } from './spelling';
 import { exerciseTraits, traitsOf, type Traits } from './traits';

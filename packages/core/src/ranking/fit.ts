@@ -1,6 +1,7 @@
-import { countOf, DIFFICULTY_LABELS, formatDuration, GEAR, wholeMinutes } from '../contract';
+import { CATEGORIES, countOf, DIFFICULTY_LABELS, formatDuration, GEAR, wholeMinutes } from '../contract';
 import type { Gear, Situation } from '../contract';
 import type { Exercise } from '../schemas/catalogue';
+import { entryOf } from './lazy';
 import {
   equipmentWording,
   exerciseGoalWording,
@@ -14,7 +15,7 @@ import {
 import type { ResolvedItems } from './resolve';
 import { judgeExercise, judgeRoutine, needsOf, PASSED, pointsFor, scoreOf } from './score';
 import type { Needs, Test, Verdict } from './score';
-import { BITS, exerciseTraits, traitsOf, type Traits } from './traits';
+import { BITS, bitsOf, exerciseTraits, traitsOf, type Traits } from './traits';
 import { droppedNotice, equipmentSummary } from './words';
 
 export interface Fit {
@@ -53,6 +54,16 @@ export function exerciseFit(exercise: Exercise, situation: Situation): Fit {
     ['place', (met) => exercisePlaceWording(met, situation.location)],
     ['goal', (met) => exerciseGoalWording(met, needs, exercise)],
   ]);
+}
+
+/** `exerciseFit` for many rows. Those that fit for the same reasons get the same object, worded once. */
+export function exerciseFits(exercises: readonly Exercise[], situation: Situation): Fit[] {
+  const needs = needsOf(situation);
+  const worded = bitsOf(BITS.category, CATEGORIES) | bitsOf(BITS.equipment, GEAR) | needs.place;
+  const fits = new Map<Traits, Fit>();
+  return exercises.map((exercise) =>
+    entryOf(fits, exerciseTraits(exercise) & worded, () => exerciseFit(exercise, situation)),
+  );
 }
 
 export function routineFit(routine: ResolvedItems, situation: Situation): Fit {

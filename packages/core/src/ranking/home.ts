@@ -1,5 +1,4 @@
 import { countOf, wholeMinutes } from '../contract';
-import { listRoutines, type ListQuery } from './lists';
 import type { Ranking } from './order';
 import type { ResolvedRoutine } from './resolve';
 import { judgeRoutine, PASSED } from './score';
@@ -57,13 +56,13 @@ function noticeFor(
  * The routines that the member has the equipment for, with those at their place first. By score alone, a
  * standing routine of the right length and goal would stand above a seated one of another length.
  */
-export function homeRoutines(ranking: Ranking, query: ListQuery = {}): HomeRoutines {
+export function homeRoutines(ranking: Ranking): HomeRoutines {
   const here: ResolvedRoutine[] = [];
   const elsewhere: ResolvedRoutine[] = [];
-  for (const routine of listRoutines(ranking, query).items) {
-    const verdict = judgeRoutine(routine, traitsOf(routine, routine.categories), ranking.needs);
+  for (const { item, traits } of ranking.routineOrder()) {
+    const verdict = judgeRoutine(item, traits, ranking.needs);
     if (!(verdict & PASSED.equipment)) break;
-    if (routine.steps.length > 0) (verdict & PASSED.place ? here : elsewhere).push(routine);
+    if (item.steps.length > 0) (verdict & PASSED.place ? here : elsewhere).push(item);
   }
   const { location } = ranking.situation;
   return {

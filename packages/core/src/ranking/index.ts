@@ -17,7 +17,15 @@ export {
   type FilterCounts,
   type Filters,
 } from './filters';
-export { cardReasons, exerciseFit, exerciseSentence, routineFit, routineSentence, type Fit } from './fit';
+export {
+  cardReasons,
+  exerciseFit,
+  exerciseFits,
+  exerciseSentence,
+  routineFit,
+  routineSentence,
+  type Fit,
+} from './fit';
 export { homeRoutines, type HomeGroup, type HomeNotice, type HomeRoutines } from './home';
 export {
   eligibleExercises,

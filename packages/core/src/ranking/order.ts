@@ -1,7 +1,7 @@
 import { DIFFICULTIES, LIMITS, type Situation } from '../contract';
 import type { Exercise } from '../schemas/catalogue';
 import type { Entry, PreparedCatalogue } from './catalogue';
-import { once } from './once';
+import { once } from './lazy';
 import type { ResolvedRoutine } from './resolve';
 import { judgeExercise, judgeRoutine, needsOf, PASSED, scoreOf, TOP_SCORE } from './score';
 import type { Needs, Verdict } from './score';

@@ -1,6 +1,6 @@
 import type { Shelf } from './catalogue';
 import { wordsOf } from './spelling';
-import { correctionsOf, findStarts, SHORTEST_WORD_WITH_A_SLIP, type Slots } from './word-index';
+import { correctionsOf, findStarts, type Slots } from './word-index';
 
 // Each typed word takes one bit of a small integer.
 const MOST_WORDS = 30;
@@ -51,7 +51,6 @@ export function search(shelf: Shelf<unknown>, typed: string): Matches | null {
   if (wordsFound.includes(everyWord)) return { wordsFound, everyWord, close: false };
 
   words.forEach((word, position) => {
-    if (word.length < SHORTEST_WORD_WITH_A_SLIP) return;
     const found = new Set<Slots>();
     for (const index of indexes) {
       for (const correction of correctionsOf(index, word)) findStarts(index, correction, found);

@@ -1,8 +1,8 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { once } from './once';
+import { entryOf, once } from './lazy';
 import { singularsOf, wordsOf } from './spelling';
 
-export const SHORTEST_WORD_WITH_A_SLIP = 4;
+const SHORTEST_WORD_WITH_A_SLIP = 4;
 
 /** The numbers of some items. */
 export type Slots = number[];
@@ -23,35 +23,32 @@ interface Word {
   followers: Map<string, Phrase[]>;
 }
 
+type Extent = 'start' | 'whole';
+
 export interface WordIndex {
   words: Map<string, Word>;
   byStart: SearchableMap<Slots>;
   /** What a slip can be mended to. Most searches have none, so it is built when one does. */
-  spellings: () => SearchableMap<null>;
-}
-
-function entryOf<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
-  let value = map.get(key);
-  if (value === undefined) map.set(key, (value = create()));
-  return value;
+  spellings: () => SearchableMap<Extent>;
 }
 
 const newList = (): never[] => [];
 const newWord = (): Word => ({ slots: [], followers: new Map() });
 
 /** The start of any word, and any two neighbours closed up, so that "pulups" can be mended to "pullups". */
-function spellingsOf(words: Map<string, Word>): SearchableMap<null> {
-  const spellings = new Set<string>();
+function spellingsOf(words: Map<string, Word>): SearchableMap<Extent> {
+  const spellings = new Map<string, Extent>();
+  words.forEach((_, word) => {
+    for (let end = SHORTEST_WORD_WITH_A_SLIP - 1; end < word.length; end++)
+      spellings.set(word.slice(0, end), 'start');
+  });
   words.forEach(({ followers }, word) => {
-    for (let end = SHORTEST_WORD_WITH_A_SLIP - 1; end <= word.length; end++)
-      spellings.add(word.slice(0, end));
+    spellings.set(word, 'whole');
     followers.forEach((phrases) => {
-      for (const { forms } of phrases) for (const form of forms) spellings.add(word + form);
+      for (const { forms } of phrases) for (const form of forms) spellings.set(word + form, 'whole');
     });
   });
-  const tree = new SearchableMap<null>();
-  spellings.forEach((spelling) => tree.set(spelling, null));
-  return tree;
+  return SearchableMap.from(spellings);
 }
 
 /** Each distinct name is split into words once, however many items share it. */
@@ -115,13 +112,20 @@ export function findStarts({ words, byStart }: WordIndex, typed: string, found: 
 }
 
 /** What the member may have meant, had one letter not been wrong, missing, extra or swapped. */
-export function correctionsOf(index: WordIndex, typed: string): string[] {
-  const spellings = index.spellings();
-  const corrections = Array.from(spellings.fuzzyGet(typed, 1).keys());
-  // The library counts a swap as two edits.
-  for (let at = 1; at < typed.length; at++) {
-    const swapped = typed.slice(0, at - 1) + typed[at] + typed[at - 1] + typed.slice(at + 1);
-    if (spellings.has(swapped)) corrections.push(swapped);
+export function correctionsOf(index: WordIndex, typed: string): Set<string> {
+  const corrections = new Set<string>();
+  for (const form of [typed, ...singularsOf(typed)]) {
+    if (form.length < SHORTEST_WORD_WITH_A_SLIP) continue;
+    const spellings = index.spellings();
+    const nearby = Array.from(spellings.fuzzyGet(form, 1).keys());
+    // The library counts a swap as two edits.
+    for (let at = 1; at < form.length; at++) {
+      const swapped = form.slice(0, at - 1) + form[at] + form[at - 1] + form.slice(at + 1);
+      if (spellings.has(swapped)) nearby.push(swapped);
+    }
+    // Once the ending is taken off, what is left has to be a whole word, not just the start of one.
+    for (const spelling of nearby)
+      if (form === typed || spellings.get(spelling) === 'whole') corrections.add(spelling);
   }
   return corrections;
 }

@@ -1,27 +1,31 @@
 import type { Situation } from '@veteran-fitness/core/contract';
-import { exerciseFit } from '@veteran-fitness/core/ranking';
+import { exerciseFits, type Fit } from '@veteran-fitness/core/ranking';
 import type { Exercise } from '@veteran-fitness/core/schemas/catalogue';
 import type { RankedExercisePage } from '@veteran-fitness/core/schemas/ranked';
 
-const openings = new WeakMap<Exercise, Buffer>();
+const COMMA = Buffer.from(',');
+const encoded = new WeakMap<Exercise | Fit, Buffer>();
 
-/** The exercise's JSON, left open for its fit. It is the same for every member, so it is written once. */
-function openingOf(exercise: Exercise): Buffer {
-  let opening = openings.get(exercise);
-  if (!opening)
-    openings.set(exercise, (opening = Buffer.from(`${JSON.stringify(exercise).slice(0, -1)},"fit":`)));
-  return opening;
+function encodeOnce<Part extends Exercise | Fit>(part: Part, write: (part: Part) => string): Buffer {
+  if (!encoded.has(part)) encoded.set(part, Buffer.from(write(part)));
+  return encoded.get(part)!;
 }
 
-/** A `RankedExercisePage` as bytes. Checking and encoding every exercise afresh would be most of a request's cost. */
+const leftOpen = (value: object): string => JSON.stringify(value).slice(0, -1);
+const closingWithFit = (fit: Fit): string => `,"fit":${JSON.stringify(fit)}}`;
+
+/**
+ * A `RankedExercisePage` as bytes. Encoding would be most of a request's cost, but an exercise is the same for
+ * every member, and a page holds only a few different fits.
+ */
 export function exercisePageJson(
   { items, ...summary }: Omit<RankedExercisePage, 'items'> & { items: Exercise[] },
   situation: Situation,
 ): Buffer {
-  const parts: Buffer[] = [Buffer.from(`${JSON.stringify(summary).slice(0, -1)},"items":[`)];
-  items.forEach((exercise, index) => {
-    const fit = JSON.stringify(exerciseFit(exercise, situation));
-    parts.push(openingOf(exercise), Buffer.from(`${fit}}${index < items.length - 1 ? ',' : ''}`));
+  const parts: Buffer[] = [Buffer.from(`${leftOpen(summary)},"items":[`)];
+  exerciseFits(items, situation).forEach((fit, index) => {
+    if (index > 0) parts.push(COMMA);
+    parts.push(encodeOnce(items[index]!, leftOpen), encodeOnce(fit, closingWithFit));
   });
   parts.push(Buffer.from(']}'));
   return Buffer.concat(parts);

@@ -5,6 +5,8 @@ import {
   rankCatalogue,
   routineFit,
   withPersonalRoutines,
+  type HomeRoutines,
+  type ResolvedRoutine,
 } from '@veteran-fitness/core/ranking';
 import { catalogue as catalogueReply } from '@veteran-fitness/core/schemas/catalogue';
 import {
@@ -23,6 +25,14 @@ import { routinesOwnedBy } from './queries';
 /** Fastify sends a buffer as it is, so the route's response schema only describes it. */
 function sendJson(reply: FastifyReply, json: Buffer): FastifyReply {
   return reply.type('application/json; charset=utf-8').send(json);
+}
+
+function inHomeOrder(
+  listed: ResolvedRoutine[],
+  { at_your_place, elsewhere }: HomeRoutines,
+): ResolvedRoutine[] {
+  const chosen = new Set(listed);
+  return [...at_your_place.routines, ...elsewhere.routines].filter((routine) => chosen.has(routine));
 }
 
 export const catalogue: Feature = async (app, { db }) => {
@@ -64,11 +74,8 @@ export const catalogue: Feature = async (app, { db }) => {
         member,
       );
       const { items, close_matches } = listRoutines(ranking, query);
-      const home = query.view === 'home' ? homeRoutines(ranking, query) : undefined;
-      const page = pageFrom(
-        home ? [...home.at_your_place.routines, ...home.elsewhere.routines] : items,
-        query,
-      );
+      const home = query.view === 'home' ? homeRoutines(ranking) : undefined;
+      const page = pageFrom(home ? inHomeOrder(items, home) : items, query);
       return {
         ...page,
         items: page.items.map((routine) => ({ ...routine, fit: routineFit(routine, member) })),
