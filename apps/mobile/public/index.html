@@ -21,6 +21,9 @@
       #root {
         display: flex;
       }
+      div:has(> [style*='reading-order']) {
+        reading-flow: source-order;
+      }
       :focus-visible {
         outline: 3px solid var(--accent);
         outline-offset: 2px;

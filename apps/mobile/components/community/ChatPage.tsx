@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { TEXT_RULES } from '@veteran-fitness/core/contract';
 import type { ChatMessage } from '@veteran-fitness/core/schemas/community';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { List } from '@/components/ui/List';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { loadMore } from '@/lib/community/paged';
@@ -48,7 +49,7 @@ export function ChatPage(): ReactElement {
       );
     }
     return (
-      <FlashList
+      <List
         ref={list}
         data={messages}
         keyExtractor={(message) => message.id}

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Post } from '@veteran-fitness/core/schemas/community';
 import { router } from 'expo-router';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { List } from '@/components/ui/List';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/States';
 import { loadMore } from '@/lib/community/paged';
@@ -38,7 +39,7 @@ export function FeedPage(): ReactElement {
   return (
     <View className="flex-1">
       {options.view}
-      <FlashList
+      <List
         ref={list}
         data={posts}
         keyExtractor={(post) => post.id}

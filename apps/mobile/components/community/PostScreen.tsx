@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { TEXT_RULES } from '@veteran-fitness/core/contract';
 import type { Comment } from '@veteran-fitness/core/schemas/community';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { List } from '@/components/ui/List';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -41,7 +42,7 @@ export function PostScreen(): ReactElement {
     if (gone) return <Gone what="post" />;
     if (offline || !post.data) return <Unavailable query={post} />;
     return (
-      <FlashList
+      <List
         ref={list}
         data={comments.items}
         keyExtractor={(comment) => comment.id}
