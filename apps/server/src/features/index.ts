@@ -3,6 +3,8 @@ import { auth } from './auth/routes';
 import { catalogue } from './catalogue/routes';
 import { chat } from './chat/routes';
 import { help } from './coach/help-routes';
+import { coach } from './coach/routes';
+import { generation } from './generation/routes';
 import { feed } from './feed/routes';
 import { media } from './media/routes';
 import { meta } from './meta/routes';
@@ -20,6 +22,8 @@ export const FEATURES: Feature[] = [
   catalogue,
   chat,
   feed,
+  coach,
+  generation,
   help,
   media,
   meta,

@@ -66,7 +66,7 @@ export async function openPlatform(
       events: await createEvents(connection, log),
       limiter: createLimiter(db, now),
       media: createMediaStore(settings.MEDIA_DIR, secret, now),
-      model: createModel(settings),
+      model: createModel(settings, log),
       sendMail: createMailer(settings),
       findCaller: createCallerFinder(db, settings.mode),
     };

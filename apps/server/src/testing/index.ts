@@ -2,6 +2,7 @@
 export * from './client';
 export * from './databases';
 export * from './free-port';
+export * from './model';
 export * from './postgres-cluster';
 export * from './processes';
 export * from './server';
