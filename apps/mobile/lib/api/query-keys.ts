@@ -2,6 +2,7 @@ export const queryKeys = {
   profile: ['profile'],
   helpContacts: ['help-contacts'],
   coach: ['coach'],
+  generated: ['generated'],
   catalogue: ['catalogue'],
   personalRoutines: ['personal-routines'],
   progress: ['progress'],
