@@ -51,19 +51,16 @@ export function toggleFilter<Name extends ChoiceFilter>(
   };
 }
 
-/** For each filter, the traits of which an item needs one. With nothing chosen, any trait will do. */
-function acceptedTraits(filters: Partial<Filters>): Record<ChoiceFilter, Traits> {
-  const accepted = (name: ChoiceFilter): Traits => bitsOf<string>(BITS[name], filters[name] ?? []) || ~0;
-  return {
-    category: accepted('category'),
-    difficulty: accepted('difficulty'),
-    equipment: accepted('equipment'),
-    location: accepted('location'),
-  };
+/** The traits of which an item needs one. With nothing chosen, any will do. */
+function accepted(filters: Partial<Filters>, name: ChoiceFilter): Traits {
+  return bitsOf<string>(BITS[name], filters[name] ?? []) || ~0;
 }
 
 export function applyFilters<Item>(entries: Entry<Item>[], filters: Partial<Filters>): Entry<Item>[] {
-  const { category, difficulty, equipment, location } = acceptedTraits(filters);
+  const category = accepted(filters, 'category');
+  const difficulty = accepted(filters, 'difficulty');
+  const equipment = accepted(filters, 'equipment');
+  const location = accepted(filters, 'location');
   const maxSec = filters.max_sec ?? Infinity;
   if ((category & difficulty & equipment & location) === ~0 && maxSec === Infinity) return entries;
   return entries.filter(

@@ -4,8 +4,14 @@ export function once<Value>(compute: () => Value): () => Value {
   return () => (value ??= compute());
 }
 
+/** A Map or a WeakMap. */
+interface Store<Key, Value> {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+}
+
 /** The map's value for the key, created if it has none. */
-export function entryOf<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
+export function entryOf<Key, Value>(map: Store<Key, Value>, key: Key, create: () => Value): Value {
   let value = map.get(key);
   if (value === undefined) map.set(key, (value = create()));
   return value;

@@ -1,10 +1,12 @@
 import type { Exercise } from '../schemas/catalogue';
 import type { Entry, Shelf } from './catalogue';
 import { applyFilters, countChoices, type FilterCounts, type Filters } from './filters';
+import { entryOf } from './lazy';
 import type { Ranking } from './order';
 import type { ResolvedRoutine } from './resolve';
 import { judgeExercise, PASSED } from './score';
-import { search } from './search';
+import { search, type Matches } from './search';
+import { lookUpEach } from './slot-set';
 
 export type ListQuery = Partial<Filters> & { q?: string };
 
@@ -15,26 +17,36 @@ export interface Listing<Item> {
   close_matches: boolean;
 }
 
-function searched<Item>(
-  shelf: Shelf<Item>,
-  order: Entry<Item>[],
-  typed = '',
-): [Entry<Item>[], close: boolean] {
-  const matches = search(shelf, typed);
-  if (!matches) return [order, false];
-  const { wordsFound, everyWord, close } = matches;
-  return [order.filter(({ slot }) => wordsFound[slot] === everyWord), close];
+const positionsBySlot = new WeakMap<Entry<unknown>[], Int32Array>();
+
+function positionsIn(order: Entry<unknown>[]): Int32Array {
+  const positions = new Int32Array(order.length);
+  for (let position = order.length - 1; position >= 0; position--)
+    positions[order[position]!.slot] = position;
+  return positions;
+}
+
+/** Looks up where each match stands, so that a keystroke costs in step with its results, not with the catalogue. */
+function inOrder<Item>(order: Entry<Item>[], { slots }: Matches): Entry<Item>[] {
+  if (slots === 'all') return order;
+  if (slots === 'none') return [];
+  const positions = lookUpEach(
+    slots,
+    entryOf(positionsBySlot, order, () => positionsIn(order)),
+  ).sort();
+  const found: Entry<Item>[] = [];
+  for (let index = 0, count = positions.length; index < count; index++) found.push(order[positions[index]!]!);
+  return found;
 }
 
 function list<Item>(shelf: Shelf<Item>, order: Entry<Item>[], query: ListQuery): Listing<Item> {
-  const [found, close] = searched(shelf, order, query.q);
-  const items = applyFilters(found, query).map((entry) => entry.item);
-  return { items, close_matches: close && items.length > 0 };
+  const matches = search(shelf, query.q ?? '');
+  const items = applyFilters(inOrder(order, matches), query).map((entry) => entry.item);
+  return { items, close_matches: matches.close && items.length > 0 };
 }
 
 function count<Item>(shelf: Shelf<Item>, query: ListQuery): FilterCounts {
-  const [found] = searched(shelf, shelf.entries, query.q);
-  return countChoices(found, query);
+  return countChoices(inOrder(shelf.entries, search(shelf, query.q ?? '')), query);
 }
 
 export function listExercises(ranking: Ranking, query: ListQuery = {}): Listing<Exercise> {

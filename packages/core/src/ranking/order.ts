@@ -23,6 +23,7 @@ const EXERCISE_TIERS = VERDICTS.map((verdict) =>
 );
 const ROUTINE_TIERS = EXERCISE_TIERS.map((tier, verdict) => tier * 2 + (verdict & PASSED.place ? 0 : 1));
 
+const INDEX_RANGE = 2 ** 24;
 const LEVEL_RANGE = DIFFICULTIES.length;
 const GAP_RANGE = LIMITS.routineItems * (LIMITS.exerciseSec + LIMITS.restSec);
 
@@ -51,11 +52,12 @@ function orderRoutines(
   for (let index = 0; index < count; index++) {
     const { item, traits, level, seconds } = entries[index]!;
     const tier = ROUTINE_TIERS[judgeRoutine(item, traits, needs)]!;
-    keys[index] = ((tier * LEVEL_RANGE + level) * GAP_RANGE + Math.abs(seconds - targetSec)) * count + index;
+    keys[index] =
+      ((tier * LEVEL_RANGE + level) * GAP_RANGE + Math.abs(seconds - targetSec)) * INDEX_RANGE + index;
   }
   keys.sort();
   const order: Entry<ResolvedRoutine>[] = [];
-  for (let index = 0; index < count; index++) order.push(entries[keys[index]! % count]!);
+  for (let index = 0; index < count; index++) order.push(entries[keys[index]! & (INDEX_RANGE - 1)]!);
   return order;
 }
 

@@ -68,22 +68,15 @@ export function judgeExercise(traits: Traits, needs: Needs): Verdict {
   );
 }
 
-/** Seconds of exercise in the given categories, rests left out. */
-export function secondsIn(routine: ResolvedItems, categories: readonly Category[]): number {
-  let seconds = 0;
-  for (let index = 0; index < categories.length; index++) seconds += routine.category_sec[categories[index]!];
-  return seconds;
-}
-
 export function judgeRoutine(routine: ResolvedItems, traits: Traits, needs: Needs): Verdict {
   // A routine's traits already hold the union of its equipment and the places common to its exercises.
   let verdict = judgeExercise(traits, needs);
-  if (
-    verdict & PASSED.goal &&
-    secondsIn(routine, needs.goalCategories) * 2 < secondsIn(routine, CATEGORIES)
-  ) {
-    verdict &= ~PASSED.goal;
-  }
-  if (routine.total_sec >= needs.min_sec && routine.total_sec <= needs.max_sec) verdict |= PASSED.length;
+  const { total_sec, exercise_sec, category_sec } = routine;
+  const { goalCategories } = needs;
+  let goalSec = 0;
+  for (let index = goalCategories.length - 1; index >= 0; index--)
+    goalSec += category_sec[goalCategories[index]!];
+  if (goalSec * 2 < exercise_sec) verdict &= ~PASSED.goal;
+  if (total_sec >= needs.min_sec && total_sec <= needs.max_sec) verdict |= PASSED.length;
   return verdict;
 }

@@ -1,61 +1,57 @@
 import type { Shelf } from './catalogue';
+import { entryOf } from './lazy';
+import { addCommon, emptySet, isEmpty, type SlotSet } from './slot-set';
 import { wordsOf } from './spelling';
-import { correctionsOf, findStarts, type Slots } from './word-index';
+import { addStarts, correctionsOf } from './word-index';
 
-// Each typed word takes one bit of a small integer.
-const MOST_WORDS = 30;
 const LONGEST_COMPOUND = 3;
 
 export interface Matches {
-  /** By slot, a bit for each typed word that the item has. It matches when that equals `everyWord`. */
-  wordsFound: Int32Array;
-  everyWord: number;
+  slots: SlotSet | 'all' | 'none';
   close: boolean;
 }
 
-/** Each typed word, and each run of them closed up, since "pull ups" has to find "Pullups". */
-function termsOf(words: string[]): Map<string, number> {
-  const terms = new Map<string, number>();
-  words.forEach((_, first) => {
-    let term = '';
-    let bits = 0;
-    words.slice(first, first + LONGEST_COMPOUND).forEach((word, offset) => {
-      term += word;
-      bits |= 1 << (first + offset);
-      terms.set(term, (terms.get(term) ?? 0) | bits);
-    });
-  });
-  return terms;
-}
-
-function mark(wordsFound: Int32Array, found: Set<Slots>, bits: number): void {
-  found.forEach((slots) => {
-    for (let index = slots.length - 1; index >= 0; index--) wordsFound[slots[index]!]! |= bits;
-  });
-}
-
-/** Null when nothing is typed. Close matches are looked for only when there is no exact one. */
-export function search(shelf: Shelf<unknown>, typed: string): Matches | null {
-  if (typed.trim() === '') return null;
-  const words = wordsOf(typed).slice(0, MOST_WORDS);
-  const indexes = shelf.indexes.map((build) => build());
-  const wordsFound = new Int32Array(shelf.entries.length);
-  // Punctuation alone names nothing, so it asks for a word that no item has.
-  const everyWord = 2 ** words.length - 1 || 1;
-
-  termsOf(words).forEach((bits, term) => {
-    const found = new Set<Slots>();
-    for (const index of indexes) findStarts(index, term, found);
-    mark(wordsFound, found, bits);
-  });
-  if (wordsFound.includes(everyWord)) return { wordsFound, everyWord, close: false };
-
-  words.forEach((word, position) => {
-    const found = new Set<Slots>();
-    for (const index of indexes) {
-      for (const correction of correctionsOf(index, word)) findStarts(index, correction, found);
+/**
+ * The items that have every word. A run of words also counts closed up, since "pull ups" has to find "Pullups",
+ * so `having[n]` gathers each way of having the first n.
+ */
+function havingEvery(words: string[], size: number, itemsWith: (term: string) => SlotSet): SlotSet | null {
+  const having: (SlotSet | null)[] = [emptySet(size).fill(~0)];
+  for (let end = 1; end <= words.length; end++) {
+    const found = emptySet(size);
+    for (let start = Math.max(0, end - LONGEST_COMPOUND); start < end; start++) {
+      const before = having[start];
+      if (before) addCommon(found, before, itemsWith(words.slice(start, end).join('')));
     }
-    mark(wordsFound, found, 1 << position);
+    having.push(isEmpty(found) ? null : found);
+  }
+  return having[words.length]!;
+}
+
+/** Close matches are looked for only when there is no exact one. */
+export function search(shelf: Shelf<unknown>, typed: string): Matches {
+  const words = wordsOf(typed);
+  // Punctuation alone names nothing.
+  if (words.length === 0) return { slots: typed.trim() === '' ? 'all' : 'none', close: false };
+
+  const size = shelf.entries.length;
+  const indexes = shelf.indexes.map((build) => build());
+  const byTerm = new Map<string, SlotSet>();
+  const itemsWith = (term: string): SlotSet =>
+    entryOf(byTerm, term, () => {
+      const items = emptySet(size);
+      for (const index of indexes) addStarts(items, index, [term]);
+      return items;
+    });
+  const exact = havingEvery(words, size, itemsWith);
+  if (exact) return { slots: exact, close: false };
+
+  const unmended = new Set(words);
+  const close = havingEvery(words, size, (term) => {
+    const items = itemsWith(term);
+    if (unmended.delete(term))
+      for (const index of indexes) addStarts(items, index, correctionsOf(index, term));
+    return items;
   });
-  return { wordsFound, everyWord, close: true };
+  return { slots: close ?? 'none', close: true };
 }

@@ -1,11 +1,9 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { entryOf, once } from './lazy';
+import { addCommon, addSlots, emptySet, type Slots, type SlotSet } from './slot-set';
 import { singularsOf, wordsOf } from './spelling';
 
 const SHORTEST_WORD_WITH_A_SLIP = 4;
-
-/** The numbers of some items. */
-export type Slots = number[];
 
 /** A title, an alias, or the name of a category or equipment, from one of its words to its end. */
 interface Phrase {
@@ -28,11 +26,13 @@ type Extent = 'start' | 'whole';
 export interface WordIndex {
   words: Map<string, Word>;
   byStart: SearchableMap<Slots>;
+  /** A single letter starts so many words that its items are gathered in advance. */
+  byInitial: Map<string, SlotSet>;
   /** What a slip can be mended to. Most searches have none, so it is built when one does. */
   spellings: () => SearchableMap<Extent>;
 }
 
-const newList = (): never[] => [];
+const newList = (): Phrase[] => [];
 const newWord = (): Word => ({ slots: [], followers: new Map() });
 
 /** The start of any word, and any two neighbours closed up, so that "pulups" can be mended to "pullups". */
@@ -65,7 +65,7 @@ export function indexWords(namesOfItems: string[][], firstSlot: number): WordInd
       for (const form of forms) {
         const word = entryOf(words, form, newWord);
         name.words.push(word);
-        if (rest) entryOf<Phrase[]>(word.followers, rest.forms[0]![0]!, newList).push(rest);
+        if (rest) entryOf(word.followers, rest.forms[0]![0]!, newList).push(rest);
       }
       rest = { forms, rest, slots: name.slots };
     }
@@ -82,8 +82,15 @@ export function indexWords(namesOfItems: string[][], firstSlot: number): WordInd
   });
 
   const byStart = new SearchableMap<Slots>();
-  words.forEach(({ slots }, word) => byStart.set(word, slots));
-  return { words, byStart, spellings: once(() => spellingsOf(words)) };
+  const byInitial = new Map<string, SlotSet>();
+  words.forEach(({ slots }, word) => {
+    byStart.set(word, slots);
+    addSlots(
+      entryOf(byInitial, word[0]!, () => emptySet(firstSlot + namesOfItems.length)),
+      slots,
+    );
+  });
+  return { words, byStart, byInitial, spellings: once(() => spellingsOf(words)) };
 }
 
 function startsClosedUp({ forms, rest }: Phrase, typed: string): boolean {
@@ -95,8 +102,7 @@ function startsClosedUp({ forms, rest }: Phrase, typed: string): boolean {
   return false;
 }
 
-/** Adds the items in which `typed` starts a word, or a run of words closed up, as "pushup" does "Push-Ups". */
-export function findStarts({ words, byStart }: WordIndex, typed: string, found: Set<Slots>): void {
+function findStarts({ words, byStart }: WordIndex, typed: string, found: Set<Slots>): void {
   for (const form of [typed, ...singularsOf(typed)]) {
     // "ches" on the way to "chest" is not the plural of "ch", so a singular has to be a whole word.
     if (form === typed || words.has(form)) {
@@ -109,6 +115,17 @@ export function findStarts({ words, byStart }: WordIndex, typed: string, found: 
       for (const phrase of phrases) if (startsClosedUp(phrase, rest)) found.add(phrase.slots);
     }
   }
+}
+
+/** Adds the items in which any of the terms starts a word, or a run of words closed up, as "pushup" does "Push-Ups". */
+export function addStarts(items: SlotSet, index: WordIndex, terms: Iterable<string>): void {
+  const found = new Set<Slots>();
+  for (const term of terms) {
+    const gathered = index.byInitial.get(term);
+    if (gathered) addCommon(items, gathered);
+    else findStarts(index, term, found);
+  }
+  found.forEach((slots) => addSlots(items, slots));
 }
 
 /** What the member may have meant, had one letter not been wrong, missing, extra or swapped. */
