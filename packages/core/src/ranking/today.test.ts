@@ -44,9 +44,9 @@ test('each quick change makes a difference, and is not offered again once made',
     SEEDED,
   );
   expect(quickChanges(member({ equipment: ['bands'] })).map(({ label }) => label)).toEqual([
-    'Only 5 minutes',
+    'Only 5 min',
     'In a chair',
-    'Without my resistance bands',
+    'No bands',
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { countOf, EQUIPMENT_LABELS, joinWithAnd, type Gear, type Location } from '../contract';
+import { countOf, EQUIPMENT_LABELS, GEAR, joinWithAnd, type Gear, type Location } from '../contract';
 import type { ResolvedItems } from './resolve';
 
 export const PLACE_WORDS: Record<Location, { met: string; unmet: string; where: string }> = {
@@ -10,18 +10,23 @@ export const PLACE_WORDS: Record<Location, { met: string; unmet: string; where: 
 
 const GEAR_ARTICLES: Record<Gear, string> = { bands: '', dumbbells: '', pull_up_bar: 'a ', full_gym: 'a ' };
 
-export function capitalise(text: string): string {
+// The order in which a curator ticked the boxes means nothing.
+const inOrder = (gear: readonly Gear[]): Gear[] => GEAR.filter((item) => gear.includes(item));
+
+function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** "resistance bands, pull-up bar", for a label. */
 export function gearList(gear: readonly Gear[]): string {
-  return gear.map((item) => EQUIPMENT_LABELS[item].toLowerCase()).join(', ');
+  return inOrder(gear)
+    .map((item) => EQUIPMENT_LABELS[item].toLowerCase())
+    .join(', ');
 }
 
 /** "resistance bands and a pull-up bar", for a sentence. */
 export function gearPhrase(gear: readonly Gear[]): string {
-  return joinWithAnd(gear.map((item) => GEAR_ARTICLES[item] + gearList([item])));
+  return joinWithAnd(inOrder(gear).map((item) => GEAR_ARTICLES[item] + gearList([item])));
 }
 
 /** "No equipment" or "Resistance bands, dumbbells". */
