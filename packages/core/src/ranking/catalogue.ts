@@ -5,6 +5,7 @@ import { resolveSteps, type ResolvedItems, type ResolvedRoutine, type Step } fro
 import { fold } from './spelling';
 import { exerciseTraits, traitsOf, type Traits } from './traits';
 import { indexWords, type WordIndex } from './word-index';
+import { equipmentSummary } from './words';
 
 /** An item with what ranking and filtering read from it, worked out once. */
 export interface Entry<Item> {
@@ -40,8 +41,11 @@ function compareEntries(a: Entry<Titled>, b: Entry<Titled>): number {
   return a.item.id < b.item.id ? -1 : 1;
 }
 
+// The filter says the first, and the cards say the second.
+const NO_GEAR_NAMES = ['Bodyweight', equipmentSummary([])];
+
 function traitNames(categories: Category[], equipment: Gear[]): string[] {
-  const gearNames = equipment.length > 0 ? equipment.map((gear) => EQUIPMENT_LABELS[gear]) : ['Bodyweight'];
+  const gearNames = equipment.length > 0 ? equipment.map((gear) => EQUIPMENT_LABELS[gear]) : NO_GEAR_NAMES;
   return [...categories.map((category) => CATEGORY_LABELS[category]), ...gearNames];
 }
 

@@ -12,6 +12,7 @@ const TITLES = [
     'Sit-Up',
     'Hip Up',
     'Sat Cup',
+    'Bend & Reach',
     'Deadlift',
     'Heel-to-Toe Walk',
     'Plié Squat',
@@ -52,6 +53,7 @@ test.each([
   ['Plié Squat', ['plie', 'PLIÉ', 'plie\u0301', 'squats']],
   ['Calf Raises', ['calves', 'calf raise']],
   ['Chest Fly', ['flies', 'flyes', 'ches']],
+  ['Bend & Reach', ['bend and reach', 'bend & reach', 'bend reach']],
   ['Crunches', ['crunch']],
   ['Hamstring Stretch', ['stretches', 'hamstrings', 'ham str']],
   ['Biceps Curl', ['bicep curls', 'bicepcurl']],
@@ -110,6 +112,7 @@ test.each([
   ['morning', 'Morning Start'],
   ['overhead', 'Morning Start'],
   ['bodyweight', 'Morning Start'],
+  ['no equipment', 'Morning Start'],
   ['bands evening row', 'Evening Ease'],
 ])('a routine is found by its title, its exercises and its equipment: %s', (q, title) => {
   expect(ids(listRoutines(ranking, { q }).items)).toEqual([title]);

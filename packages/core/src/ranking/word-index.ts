@@ -60,7 +60,8 @@ export function indexWords(namesOfItems: string[][], firstSlot: number): WordInd
   function addName(text: string): { slots: Slots; words: Word[] } {
     const name = { slots: [], words: [] as Word[] };
     let rest: Phrase | null = null;
-    for (const written of wordsOf(text).reverse()) {
+    // "Sit & Reach" is read aloud, and typed, with an "and".
+    for (const written of wordsOf(text.replace(/&/g, ' and ')).reverse()) {
       const forms = entryOf(formsByWord, written, () => [written, ...singularsOf(written)]);
       for (const form of forms) {
         const word = entryOf(words, form, newWord);

@@ -48,7 +48,10 @@ function meetsGoal({ category }: Exercise, { goals }: Situation) {
 
 function namesOfKinds(exercises: Exercise[]) {
   const gear = needed(exercises).map((item) => GEAR_NAMES[item]);
-  return [...exercises.map(({ category }) => category), ...(gear.length > 0 ? gear : ['bodyweight'])];
+  return [
+    ...exercises.map(({ category }) => category),
+    ...(gear.length > 0 ? gear : ['bodyweight no equipment']),
+  ];
 }
 
 function inOrder(rows: Row[]) {
