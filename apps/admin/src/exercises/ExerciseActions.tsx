@@ -2,7 +2,7 @@ import { Button, Stack } from '@mui/material';
 import { countOf } from '@veteran-fitness/core/contract';
 import type { Exercise } from '@veteran-fitness/core/schemas/catalogue';
 import { useState, type ReactElement } from 'react';
-import { Confirm } from 'react-admin';
+import { Confirm, Link } from 'react-admin';
 import { api } from '../api/client';
 import { isLive, loadLibrary, type RoutineRecord } from '../api/library';
 import { useAction } from '../api/use-action';
@@ -34,11 +34,13 @@ function HiddenRoutines({ routines }: { routines: RoutineRecord[] }): ReactEleme
       {routines.length > 0 && (
         <ul>
           {routines.map(({ id, title }) => (
-            <li key={id}>{title}</li>
+            <li key={id}>
+              <Link to={`/routines/${id}`}>{title}</Link>
+            </li>
           ))}
         </ul>
       )}
-      <p>Members&apos; own routines carry on without it, and say so.</p>
+      <p>Members&apos; own routines carry on without what you hide, and say so.</p>
     </>
   );
 }

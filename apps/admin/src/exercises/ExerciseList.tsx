@@ -8,9 +8,9 @@ import {
 import { equipmentSummary } from '@veteran-fitness/core/ranking';
 import type { Exercise } from '@veteran-fitness/core/schemas/catalogue';
 import type { ReactElement } from 'react';
-import { DataTable, SelectInput, useListContext } from 'react-admin';
+import { DataTable, useListContext } from 'react-admin';
 import { choicesOf } from '../shared/choices';
-import { YesNoFilter } from '../shared/Filters';
+import { ChoiceFilter, YesNoFilter } from '../shared/Filters';
 import { LibraryList } from '../shared/LibraryList';
 import { PageHeading } from '../shared/PageHeading';
 import { ExerciseActions } from './ExerciseActions';
@@ -21,19 +21,11 @@ const VIDEO_STATES = { filmed: 'Filmed', animated: 'Still animated', none: 'No v
 
 const filters = (
   <>
-    <SelectInput
-      source="category"
-      label="Category"
-      choices={choicesOf(CATEGORIES, CATEGORY_LABELS)}
-      emptyText="Any"
-      helperText={false}
-    />
-    <SelectInput
+    <ChoiceFilter source="category" label="Category" choices={choicesOf(CATEGORIES, CATEGORY_LABELS)} />
+    <ChoiceFilter
       source="video_kind"
       label="Video"
       choices={choicesOf([...VIDEO_KINDS, 'none'], VIDEO_STATES)}
-      emptyText="Any"
-      helperText={false}
     />
     <YesNoFilter source="vetted" label="Vetted" />
     <YesNoFilter source="published" label="Published" />

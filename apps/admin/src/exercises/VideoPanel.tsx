@@ -1,4 +1,13 @@
-import { Alert, Box, Button, Checkbox, FormControlLabel, Stack, Typography } from '@mui/material';
+import {
+  Alert,
+  Box,
+  Button,
+  Checkbox,
+  FormControlLabel,
+  LinearProgress,
+  Stack,
+  Typography,
+} from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { VIDEO_KIND_LABELS } from '@veteran-fitness/core/contract';
 import type { Exercise } from '@veteran-fitness/core/schemas/catalogue';
@@ -81,13 +90,15 @@ export function VideoPanel({ exercise }: { exercise: Exercise }): ReactElement {
   const { data: clips, error } = useQuery({
     queryKey: [path],
     queryFn: async () => (await api.get<ExerciseClips>(path)).data,
-    // The addresses are signed for 15 minutes.
+    // The addresses are signed for 15 minutes, and each new one restarts the player.
     refetchInterval: 10 * 60_000,
+    staleTime: 4 * 60_000,
     gcTime: 0,
   });
 
   return (
     <Panel title="Video">
+      {!clips && !error && <LinearProgress aria-label="Loading" />}
       {error && <LoadFailure error={error} />}
       {clips?.pending && <PendingClip key={clips.pending.video_key} clip={clips.pending} path={path} />}
       {clips?.live && (

@@ -4,7 +4,11 @@ import type { RaThemeOptions } from 'react-admin';
 function themeFor(mode: keyof typeof PALETTE): RaThemeOptions {
   const colors = PALETTE[mode];
   const role = (main: string): object => ({ main, contrastText: colors['on-accent'] });
-  const heading = (fontSize: number): Record<string, number> => ({ fontSize, fontWeight: 700, letterSpacing: 0 });
+  const heading = (fontSize: number): Record<string, number> => ({
+    fontSize,
+    fontWeight: 700,
+    letterSpacing: 0,
+  });
   const field = {
     defaultProps: { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true },
   } as const;
@@ -12,6 +16,7 @@ function themeFor(mode: keyof typeof PALETTE): RaThemeOptions {
   return {
     palette: {
       mode,
+      tonalOffset: 0.1,
       primary: role(colors.accent),
       secondary: role(colors.accent),
       error: role(colors.danger),

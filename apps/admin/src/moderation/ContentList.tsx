@@ -22,9 +22,13 @@ function ContentList({ title }: { title: string }): ReactElement {
         whenEmpty="Members have written none yet."
       >
         <PlainTable>
-          <Column label="Text" render={({ body }) => body} sx={{ ...AS_WRITTEN, width: '50%' }} />
-          <Column label="Author" render={({ author_name }) => author_name} />
-          <Column label="Written" render={({ created_at }) => formatTime(created_at)} />
+          <Column label="Text" render={({ body }) => body} sx={{ ...AS_WRITTEN, width: '40%' }} />
+          <Column label="Author" render={({ author_name }) => author_name} sx={AS_WRITTEN} />
+          <Column
+            label="Written"
+            render={({ created_at }) => formatTime(created_at)}
+            sx={{ whiteSpace: 'nowrap' }}
+          />
           <Column
             label="Status"
             render={({ hidden }) => (hidden ? <Badge tone="warning" label="Hidden" /> : 'Visible')}

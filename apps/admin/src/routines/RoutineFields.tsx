@@ -42,12 +42,14 @@ export function RoutineFields(): ReactElement {
       <ArrayInput source="items" label="Exercises, in order" validate={countProblem}>
         <SimpleFormIterator
           inline
+          fullWidth
           disableClear
           addButton={<AddExerciseButton />}
           getItemLabel={(index) => `${index + 1}`}
           sx={{
-            '& .RaSimpleFormIterator-line': { py: 0.5 },
-            '& .RaSimpleFormIterator-action': { visibility: 'visible !important' },
+            '& .RaSimpleFormIterator-line': { py: 0.5, alignItems: 'center' },
+            '& .RaSimpleFormIterator-index': { width: 24, my: 0 },
+            '& .RaSimpleFormIterator-action': { visibility: 'visible !important', my: 0 },
           }}
         >
           <ReferenceInput source="exercise_id" reference="exercises" sort={{ field: 'title', order: 'ASC' }}>

@@ -1,7 +1,8 @@
 import { Stack } from '@mui/material';
 import { TEXT_RULES } from '@veteran-fitness/core/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { FilterLiveForm, NullableBooleanInput, TextInput } from 'react-admin';
+import { FilterLiveForm, NullableBooleanInput, SelectInput, TextInput } from 'react-admin';
+import type { Choice } from './choices';
 import { checkedText } from './validators';
 
 /** A search box, then a list's own filters. */
@@ -32,6 +33,16 @@ export function Filters({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function YesNoFilter({ source, label }: { source: string; label: string }): ReactElement {
-  return <NullableBooleanInput source={source} label={label} nullLabel="Any" helperText={false} />;
+// With its label resting inside it, an unset "Hidden" filter would look set.
+const UNSET_AS_ANY = {
+  helperText: false,
+  slotProps: { inputLabel: { shrink: true }, select: { displayEmpty: true } },
+} as const;
+
+export function YesNoFilter(props: { source: string; label: string }): ReactElement {
+  return <NullableBooleanInput {...props} {...UNSET_AS_ANY} nullLabel="Any" />;
+}
+
+export function ChoiceFilter(props: { source: string; label: string; choices: Choice[] }): ReactElement {
+  return <SelectInput {...props} {...UNSET_AS_ANY} emptyText="Any" />;
 }

@@ -52,7 +52,7 @@ export function LibraryForm({ blank, side, children }: Props): ReactElement {
             )}
           </Stack>
         </Panel>
-        <Stack sx={{ gap: 2.5 }}>{side}</Stack>
+        <Stack sx={{ gap: 2.5, position: { lg: 'sticky' }, top: 16 }}>{side}</Stack>
       </Box>
     </Form>
   );

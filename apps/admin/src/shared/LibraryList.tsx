@@ -1,7 +1,6 @@
 import { Card, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import {
-  BulkActionsToolbar,
   DataTable,
   Link,
   ListBase,
@@ -12,6 +11,7 @@ import {
 } from 'react-admin';
 import { Filters } from './Filters';
 import { ListBody } from './ListBody';
+import { PageCheckbox, RowCheckbox, SelectionBar } from './selection';
 
 interface Props {
   filters: ReactNode;
@@ -49,11 +49,9 @@ export function LibraryList({ filters, bulkActions, whenEmpty, children }: Props
       <CloseMatchNotice />
       <ListBody whenEmpty={whenEmpty}>
         <Card sx={{ overflow: 'visible' }}>
-          <DataTable
-            rowClick={false}
-            bulkActionButtons={bulkActions}
-            bulkActionsToolbar={<BulkActionsToolbar>{bulkActions}</BulkActionsToolbar>}
-          >
+          <SelectionBar>{bulkActions}</SelectionBar>
+          <DataTable rowClick={false} bulkActionButtons={false} sx={{ overflowX: 'auto' }}>
+            <DataTable.Col label={<PageCheckbox />} field={RowCheckbox} padding="checkbox" />
             <DataTable.Col source="title" label="Title" field={TitleLink} />
             {children}
           </DataTable>

@@ -1,9 +1,11 @@
 import { Alert, Button } from '@mui/material';
-import type { ReactElement } from 'react';
-import { useRefresh } from 'react-admin';
+import { useEffect, type ReactElement } from 'react';
+import { useLogoutIfAccessDenied, useRefresh } from 'react-admin';
 
 export function LoadFailure({ error }: { error: Error }): ReactElement {
   const refresh = useRefresh();
+  const logoutIfAccessDenied = useLogoutIfAccessDenied();
+  useEffect(() => void logoutIfAccessDenied(error), [error, logoutIfAccessDenied]);
   return (
     <Alert
       severity="error"
