@@ -2,8 +2,9 @@ import { CATEGORY_LABELS, DIFFICULTIES, EQUIPMENT_LABELS, type Category, type Ge
 import type { Exercise, Routine, RoutineItem } from '../schemas/catalogue';
 import { once } from './lazy';
 import { resolveSteps, type ResolvedItems, type ResolvedRoutine, type Step } from './resolve';
+import { spellingsOf } from './slips';
 import { fold } from './spelling';
-import { exerciseTraits, traitsOf, type Traits } from './traits';
+import { exerciseTraits, routineTraits, type Traits } from './traits';
 import { indexWords, type WordIndex } from './word-index';
 import { equipmentSummary } from './words';
 
@@ -77,7 +78,7 @@ function addRoutines(catalogue: PreparedCatalogue, routines: ResolvedRoutine[]):
   const added = routines.map((item, position) => ({
     item,
     slot: entries.length + position,
-    traits: traitsOf(item, item.categories),
+    traits: routineTraits(item),
     seconds: item.total_sec,
     level: DIFFICULTIES.indexOf(item.difficulty),
     sortTitle: fold(item.title),
@@ -128,7 +129,7 @@ export function withPersonalRoutines(
 
 /** Builds the search index now, in an idle moment, instead of at the first keystroke. */
 export function prepareSearch({ exercises, routines }: PreparedCatalogue): void {
-  for (const build of [...exercises.indexes, ...routines.indexes]) build().spellings();
+  for (const build of [...exercises.indexes, ...routines.indexes]) spellingsOf(build());
 }
 
 export function findExercise(catalogue: PreparedCatalogue, id: string): Exercise | undefined {

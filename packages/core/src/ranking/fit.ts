@@ -15,7 +15,7 @@ import {
 import type { ResolvedItems } from './resolve';
 import { judgeExercise, judgeRoutine, needsOf, PASSED, pointsFor, scoreOf } from './score';
 import type { Needs, Test, Verdict } from './score';
-import { BITS, bitsOf, exerciseTraits, traitsOf, type Traits } from './traits';
+import { BITS, bitsOf, exerciseTraits, routineTraits, type Traits } from './traits';
 import { droppedNotice, equipmentSummary } from './words';
 
 export interface Fit {
@@ -68,9 +68,9 @@ export function exerciseFits(exercises: readonly Exercise[], situation: Situatio
 
 export function routineFit(routine: ResolvedItems, situation: Situation): Fit {
   const needs = needsOf(situation);
-  const traits = traitsOf(routine, routine.categories);
+  const traits = routineTraits(routine);
   const missing = missingGear(traits, needs);
-  return explain(judgeRoutine(routine, traits, needs), missing, [
+  return explain(judgeRoutine(traits, routine.total_sec, needs), missing, [
     ['equipment', () => equipmentWording(routine.equipment, missing)],
     ['place', (met) => routinePlaceWording(met, situation.location, routine)],
     ['length', (met) => lengthWording(met, situation, routine.total_sec)],

@@ -2,7 +2,7 @@ import { countOf, wholeMinutes } from '../contract';
 import type { Ranking } from './order';
 import type { ResolvedRoutine } from './resolve';
 import { judgeRoutine, PASSED } from './score';
-import { traitsOf } from './traits';
+import { routineTraits } from './traits';
 import { PLACE_WORDS } from './words';
 
 export interface HomeGroup {
@@ -45,8 +45,7 @@ function noticeFor(
 
   const gap = (routine: ResolvedRoutine): number => Math.abs(routine.total_sec - session_minutes * 60);
   const nearest = here.reduce((best, routine) => (gap(routine) < gap(best) ? routine : best));
-  if (judgeRoutine(nearest, traitsOf(nearest, nearest.categories), ranking.needs) & PASSED.length)
-    return null;
+  if (judgeRoutine(routineTraits(nearest), nearest.total_sec, ranking.needs) & PASSED.length) return null;
   const takes = countOf(wholeMinutes(nearest.total_sec), 'minute');
   const text = `No routine that you can do ${where} takes about ${session_minutes} minutes. The nearest is “${nearest.title}”, at ${takes}.`;
   return { kind: 'none_at_length', text, nearest };
@@ -59,8 +58,8 @@ function noticeFor(
 export function homeRoutines(ranking: Ranking): HomeRoutines {
   const here: ResolvedRoutine[] = [];
   const elsewhere: ResolvedRoutine[] = [];
-  for (const { item, traits } of ranking.routineOrder()) {
-    const verdict = judgeRoutine(item, traits, ranking.needs);
+  for (const { item, traits, seconds } of ranking.routineOrder()) {
+    const verdict = judgeRoutine(traits, seconds, ranking.needs);
     if (!(verdict & PASSED.equipment)) break;
     if (item.steps.length > 0) (verdict & PASSED.place ? here : elsewhere).push(item);
   }

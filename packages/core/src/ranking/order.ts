@@ -50,8 +50,8 @@ function orderRoutines(
   const count = entries.length;
   const keys = new Float64Array(count);
   for (let index = 0; index < count; index++) {
-    const { item, traits, level, seconds } = entries[index]!;
-    const tier = ROUTINE_TIERS[judgeRoutine(item, traits, needs)]!;
+    const { traits, level, seconds } = entries[index]!;
+    const tier = ROUTINE_TIERS[judgeRoutine(traits, seconds, needs)]!;
     keys[index] =
       ((tier * LEVEL_RANGE + level) * GAP_RANGE + Math.abs(seconds - targetSec)) * INDEX_RANGE + index;
   }

@@ -22,8 +22,7 @@ export interface ResolvedItems {
   /** The places that every exercise lists. */
   locations: Location[];
   categories: Category[];
-  /** Exercise time without rests, in all and by category. */
-  exercise_sec: number;
+  /** Exercise time without rests. */
   category_sec: Record<Category, number>;
   /** How many items were left out because their exercise has been withdrawn. */
   dropped: number;
@@ -34,27 +33,24 @@ export type ResolvedRoutine = Routine & ResolvedItems;
 /** For callers that hold the exercises themselves, drafts included. Others use `resolveItems`. */
 export function resolveSteps(steps: Step[], dropped = 0): ResolvedItems {
   const category_sec = { chair: 0, mobility: 0, balance: 0, strength: 0 };
-  let exercise_sec = 0;
-  let restSec = 0;
+  let total_sec = 0;
   let inAny = 0;
   let inEvery = steps.length > 0 ? ~0 : 0;
   for (const { exercise, rest_sec } of steps) {
     const traits = exerciseTraits(exercise);
     inAny |= traits;
     inEvery &= traits;
-    exercise_sec += exercise.duration_sec;
-    restSec += rest_sec;
+    total_sec += exercise.duration_sec + rest_sec;
     category_sec[exercise.category] += exercise.duration_sec;
   }
   return {
     steps,
     items: steps.map(({ exercise, rest_sec }) => ({ exercise_id: exercise.id, rest_sec })),
-    total_sec: exercise_sec + restSec,
+    total_sec,
     difficulty: valuesIn(inAny, BITS.difficulty, DIFFICULTIES).pop() ?? 'gentle',
     equipment: valuesIn(inAny, BITS.equipment, GEAR) as Gear[],
     locations: valuesIn(inEvery, BITS.location, LOCATIONS),
     categories: valuesIn(inAny, BITS.category, CATEGORIES),
-    exercise_sec,
     category_sec,
     dropped,
   };

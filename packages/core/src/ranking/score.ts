@@ -1,6 +1,5 @@
 import { CATEGORIES, GEAR, type Category, type Goal, type Situation } from '../contract';
-import type { ResolvedItems } from './resolve';
-import { BITS, bitsOf, type Traits } from './traits';
+import { BITS, bitsOf, GOAL_MIXES, type Traits } from './traits';
 
 /** Which tests an item passes, one bit each. The score, the order and the reasons are all read from it. */
 export type Verdict = number;
@@ -36,8 +35,8 @@ export function sessionWindow(sessionMinutes: number): { min_sec: number; max_se
 export interface Needs {
   lackedGear: Traits;
   place: Traits;
+  goal: Traits;
   goalCategories: readonly Category[];
-  goalTraits: Traits;
   min_sec: number;
   max_sec: number;
 }
@@ -55,28 +54,24 @@ export function needsOf({ equipment, location, goals, session_minutes }: Situati
     lackedGear: bitsOf(BITS.equipment, lacked),
     place: BITS.location[location],
     goalCategories,
-    goalTraits: bitsOf(BITS.category, goalCategories),
+    goal: GOAL_MIXES.find((mix) => mix.categories.join() === goalCategories.join())?.trait ?? 0,
     ...sessionWindow(session_minutes),
   };
 }
 
+const { equipment: EQUIPPED, place: AT_PLACE, goal: FOR_GOAL, length: OF_LENGTH } = PASSED;
+
 export function judgeExercise(traits: Traits, needs: Needs): Verdict {
   return (
-    (traits & needs.lackedGear ? 0 : PASSED.equipment) |
-    (traits & needs.place ? PASSED.place : 0) |
-    (traits & needs.goalTraits ? PASSED.goal : 0)
+    (traits & needs.lackedGear ? 0 : EQUIPPED) |
+    (traits & needs.place ? AT_PLACE : 0) |
+    (traits & needs.goal ? FOR_GOAL : 0)
   );
 }
 
-export function judgeRoutine(routine: ResolvedItems, traits: Traits, needs: Needs): Verdict {
-  // A routine's traits already hold the union of its equipment and the places common to its exercises.
-  let verdict = judgeExercise(traits, needs);
-  const { total_sec, exercise_sec, category_sec } = routine;
-  const { goalCategories } = needs;
-  let goalSec = 0;
-  for (let index = goalCategories.length - 1; index >= 0; index--)
-    goalSec += category_sec[goalCategories[index]!];
-  if (goalSec * 2 < exercise_sec) verdict &= ~PASSED.goal;
-  if (total_sec >= needs.min_sec && total_sec <= needs.max_sec) verdict |= PASSED.length;
-  return verdict;
+/** A routine's traits hold all its equipment, the places common to its exercises, and the goals that it serves. */
+export function judgeRoutine(traits: Traits, totalSec: number, needs: Needs): Verdict {
+  return (
+    judgeExercise(traits, needs) | (totalSec >= needs.min_sec && totalSec <= needs.max_sec ? OF_LENGTH : 0)
+  );
 }

@@ -1,8 +1,9 @@
 import type { Shelf } from './catalogue';
 import { entryOf } from './lazy';
+import { correctionsOf } from './slips';
 import { addCommon, emptySet, isEmpty, type SlotSet } from './slot-set';
 import { wordsOf } from './spelling';
-import { addStarts, correctionsOf } from './word-index';
+import { addStarts } from './word-index';
 
 const LONGEST_COMPOUND = 3;
 

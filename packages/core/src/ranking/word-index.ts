@@ -1,9 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { entryOf, once } from './lazy';
+import { entryOf } from './lazy';
 import { addCommon, addSlots, emptySet, type Slots, type SlotSet } from './slot-set';
 import { singularsOf, wordsOf } from './spelling';
-
-const SHORTEST_WORD_WITH_A_SLIP = 4;
 
 /** A title, an alias, or the name of a category or equipment, from one of its words to its end. */
 interface Phrase {
@@ -14,84 +12,49 @@ interface Phrase {
   slots: Slots;
 }
 
-interface Word {
-  /** Every item that has the word. */
-  slots: Slots;
-  /** Where it stands before another word, by that word's first letter. */
-  followers: Map<string, Phrase[]>;
-}
-
-type Extent = 'start' | 'whole';
-
 export interface WordIndex {
-  words: Map<string, Word>;
+  /** The items that have each word. */
+  byWord: Map<string, Slots>;
+  /** The same, for looking up by the start of a word. */
   byStart: SearchableMap<Slots>;
   /** A single letter starts so many words that its items are gathered in advance. */
   byInitial: Map<string, SlotSet>;
-  /** What a slip can be mended to. Most searches have none, so it is built when one does. */
-  spellings: () => SearchableMap<Extent>;
+  /** What follows a word, under that word and the next letter: "push u" for "Push-Up". */
+  followers: Map<string, Phrase[]>;
 }
 
-const newList = (): Phrase[] => [];
-const newWord = (): Word => ({ slots: [], followers: new Map() });
-
-/** The start of any word, and any two neighbours closed up, so that "pulups" can be mended to "pullups". */
-function spellingsOf(words: Map<string, Word>): SearchableMap<Extent> {
-  const spellings = new Map<string, Extent>();
-  words.forEach((_, word) => {
-    for (let end = SHORTEST_WORD_WITH_A_SLIP - 1; end < word.length; end++)
-      spellings.set(word.slice(0, end), 'start');
-  });
-  words.forEach(({ followers }, word) => {
-    spellings.set(word, 'whole');
-    followers.forEach((phrases) => {
-      for (const { forms } of phrases) for (const form of forms) spellings.set(word + form, 'whole');
-    });
-  });
-  return SearchableMap.from(spellings);
+function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
 }
 
 /** Each distinct name is split into words once, however many items share it. */
 export function indexWords(namesOfItems: string[][], firstSlot: number): WordIndex {
-  const words = new Map<string, Word>();
+  const slotsByName = new Map<string, Slots>();
+  namesOfItems.forEach((names, position) =>
+    names.forEach((name) => append(slotsByName, name, firstSlot + position)),
+  );
+
+  const byWord = new Map<string, Slots>();
+  const followers = new Map<string, Phrase[]>();
   const formsByWord = new Map<string, string[]>();
-  const names = new Map<string, { slots: Slots; words: Word[] }>();
-
-  function addName(text: string): { slots: Slots; words: Word[] } {
-    const name = { slots: [], words: [] as Word[] };
-    let rest: Phrase | null = null;
+  slotsByName.forEach((slots, name) => {
     // "Sit & Reach" is read aloud, and typed, with an "and".
-    for (const written of wordsOf(text.replace(/&/g, ' and ')).reverse()) {
-      const forms = entryOf(formsByWord, written, () => [written, ...singularsOf(written)]);
-      for (const form of forms) {
-        const word = entryOf(words, form, newWord);
-        name.words.push(word);
-        if (rest) entryOf(word.followers, rest.forms[0]![0]!, newList).push(rest);
-      }
-      rest = { forms, rest, slots: name.slots };
-    }
-    return name;
-  }
-
-  namesOfItems.forEach((texts, position) => {
-    const slot = firstSlot + position;
-    for (const text of texts) {
-      const name = entryOf(names, text, () => addName(text));
-      name.slots.push(slot);
-      for (const { slots } of name.words) if (slots[slots.length - 1] !== slot) slots.push(slot);
-    }
+    wordsOf(name.replace(/&/g, ' and ')).reduceRight((rest: Phrase | null, word) => {
+      const forms = entryOf(formsByWord, word, () => [word, ...singularsOf(word)]);
+      forms.forEach((form) => {
+        slots.forEach((slot) => append(byWord, form, slot));
+        if (rest) append(followers, `${form} ${rest.forms[0]![0]}`, rest);
+      });
+      return { forms, rest, slots };
+    }, null);
   });
 
-  const byStart = new SearchableMap<Slots>();
   const byInitial = new Map<string, SlotSet>();
-  words.forEach(({ slots }, word) => {
-    byStart.set(word, slots);
-    addSlots(
-      entryOf(byInitial, word[0]!, () => emptySet(firstSlot + namesOfItems.length)),
-      slots,
-    );
-  });
-  return { words, byStart, byInitial, spellings: once(() => spellingsOf(words)) };
+  const noItems = (): SlotSet => emptySet(firstSlot + namesOfItems.length);
+  byWord.forEach((slots, word) => addSlots(entryOf(byInitial, word[0]!, noItems), slots));
+  return { byWord, byStart: SearchableMap.from(byWord), byInitial, followers };
 }
 
 function startsClosedUp({ forms, rest }: Phrase, typed: string): boolean {
@@ -103,47 +66,27 @@ function startsClosedUp({ forms, rest }: Phrase, typed: string): boolean {
   return false;
 }
 
-function findStarts({ words, byStart }: WordIndex, typed: string, found: Set<Slots>): void {
-  for (const form of [typed, ...singularsOf(typed)]) {
-    // "ches" on the way to "chest" is not the plural of "ch", so a singular has to be a whole word.
-    if (form === typed || words.has(form)) {
-      for (const slots of byStart.atPrefix(form).values()) found.add(slots);
-    }
-    for (let split = 1; split < form.length; split++) {
-      const phrases = words.get(form.slice(0, split))?.followers.get(form[split]!);
-      if (!phrases) continue;
-      const rest = form.slice(split);
-      for (const phrase of phrases) if (startsClosedUp(phrase, rest)) found.add(phrase.slots);
-    }
-  }
+/** Whatever starts with "pressu" also starts with "press", so only the shorter needs looking up. */
+function shortestOf(terms: string[]): string[] {
+  return terms.filter(
+    (term, at) => !terms.some((other, index) => (other === term ? index < at : term.startsWith(other))),
+  );
 }
 
 /** Adds the items in which any of the terms starts a word, or a run of words closed up, as "pushup" does "Push-Ups". */
-export function addStarts(items: SlotSet, index: WordIndex, terms: Iterable<string>): void {
-  const found = new Set<Slots>();
-  for (const term of terms) {
+export function addStarts(items: SlotSet, index: WordIndex, terms: string[]): void {
+  const singulars = terms.flatMap(singularsOf);
+  // "ches" on the way to "chest" is not the plural of "ch", so a singular has to be a whole word.
+  for (const term of shortestOf([...terms, ...singulars.filter((singular) => index.byWord.has(singular))])) {
     const gathered = index.byInitial.get(term);
     if (gathered) addCommon(items, gathered);
-    else findStarts(index, term, found);
+    else for (const slots of index.byStart.atPrefix(term).values()) addSlots(items, slots);
   }
-  found.forEach((slots) => addSlots(items, slots));
-}
-
-/** What the member may have meant, had one letter not been wrong, missing, extra or swapped. */
-export function correctionsOf(index: WordIndex, typed: string): Set<string> {
-  const corrections = new Set<string>();
-  for (const form of [typed, ...singularsOf(typed)]) {
-    if (form.length < SHORTEST_WORD_WITH_A_SLIP) continue;
-    const spellings = index.spellings();
-    const nearby = Array.from(spellings.fuzzyGet(form, 1).keys());
-    // The library counts a swap as two edits.
-    for (let at = 1; at < form.length; at++) {
-      const swapped = form.slice(0, at - 1) + form[at] + form[at - 1] + form.slice(at + 1);
-      if (spellings.has(swapped)) nearby.push(swapped);
+  for (const term of shortestOf([...terms, ...singulars])) {
+    for (let split = 1; split < term.length; split++) {
+      index.followers.get(`${term.slice(0, split)} ${term[split]}`)?.forEach((phrase) => {
+        if (startsClosedUp(phrase, term.slice(split))) addSlots(items, phrase.slots);
+      });
     }
-    // Once the ending is taken off, what is left has to be a whole word, not just the start of one.
-    for (const spelling of nearby)
-      if (form === typed || spellings.get(spelling) === 'whole') corrections.add(spelling);
   }
-  return corrections;
 }
