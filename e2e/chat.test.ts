@@ -66,12 +66,17 @@ test('Acceptance check 9: so it does across two server processes on Postgres', a
   }
 });
 
-test('after a drop it reconnects and catches up, with no gap and no double', async ({ page, emptyServer }) => {
+test('after a drop it reconnects and catches up, with no gap and no double', async ({
+  page,
+  emptyServer,
+}) => {
   const [ana, ben] = [await emptyServer.member(), await emptyServer.member()];
   await addMessages(emptyServer, ben, ['Rude']);
   let reachable = true;
   let line: WebSocketRoute;
-  await page.routeWebSocket('**/chat', (socket) => (reachable ? (line = socket).connectToServer() : socket.close()));
+  await page.routeWebSocket('**/chat', (socket) =>
+    reachable ? (line = socket).connectToServer() : socket.close(),
+  );
   await openChat(page, ana);
   await say(page, 'Before');
 
@@ -85,7 +90,8 @@ test('after a drop it reconnects and catches up, with no gap and no double', asy
 
   await expect(page.getByText('Reconnecting…')).toBeHidden({ timeout: 30_000 });
   await say(page, 'After');
-  for (const text of ['Before', 'Meanwhile', 'After']) await expect(rows(page, 'message', text)).toHaveCount(1);
+  for (const text of ['Before', 'Meanwhile', 'After'])
+    await expect(rows(page, 'message', text)).toHaveCount(1);
   await expect(rows(page, 'message', 'Rude')).toHaveCount(0);
 });
 
@@ -94,7 +100,11 @@ test('it opens at the newest message, and older ones load on scroll without losi
   emptyServer,
 }) => {
   const member = await emptyServer.member();
-  await addMessages(emptyServer, member, Array.from({ length: 120 }, (_, index) => `Line ${index + 1}.`));
+  await addMessages(
+    emptyServer,
+    member,
+    Array.from({ length: 120 }, (_, index) => `Line ${index + 1}.`),
+  );
   let letOlderThrough = () => {};
   const held = new Promise<void>((resolve) => (letOlderThrough = resolve));
   await page.context().route('**/chat?cursor=*', (route) => held.then(() => route.continue()));

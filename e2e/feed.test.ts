@@ -1,7 +1,13 @@
 import { bodyOf, button, expect, heading, openApp, tab, test } from './support';
 import { accessFaults } from './support/access';
 import { commentOn, field, postBy, rows, send } from './support/community';
-import { addNineMinuteRoutine, finishNineMinutes, installClock, logSession, sessionsOf } from './support/workouts';
+import {
+  addNineMinuteRoutine,
+  finishNineMinutes,
+  installClock,
+  logSession,
+  sessionsOf,
+} from './support/workouts';
 
 test('Acceptance check 6: a third day in a row posts one "3-day streak", and a second workout that day adds none', async ({
   page,
@@ -133,14 +139,19 @@ test('a draft outlasts Back, a reload, going offline and a lost reply, and is po
   await button(page, 'Write a post').click();
   await expect(field(page, 'Your post')).toHaveValue('A long story');
 
-  await context.route('**/posts', (route) => route.fetch().then(() => route.fulfill({ status: 502 })), { times: 1 });
+  await context.route('**/posts', (route) => route.fetch().then(() => route.fulfill({ status: 502 })), {
+    times: 1,
+  });
   await button(page, 'Post').click();
   await button(page, 'Try again').click();
   await expect(rows(page, 'post')).toHaveText([/A long story/]);
   expect(bodyOf(await member.get('/posts')).items).toHaveLength(1);
 });
 
-test('a suspended member is told why beside what they tried, and keeps their words', async ({ page, server }) => {
+test('a suspended member is told why beside what they tried, and keeps their words', async ({
+  page,
+  server,
+}) => {
   const member = await server.member();
   const post = await postBy(member, 'Before the suspension');
   await openApp(page, member, `/post/${post.id}`);
@@ -148,7 +159,10 @@ test('a suspended member is told why beside what they tried, and keeps their wor
 
   await send(page, 'Comment', 'Let me in');
   await button(page, 'Like, 0 likes').click();
-  await expect(page.getByRole('alert')).toHaveText([/Your account is suspended/, /Your account is suspended/]);
+  await expect(page.getByRole('alert')).toHaveText([
+    /Your account is suspended/,
+    /Your account is suspended/,
+  ]);
   await expect(button(page, 'Like, 0 likes')).toBeVisible();
   await expect(field(page, 'Comment')).toHaveValue('Let me in');
 
@@ -168,7 +182,10 @@ test('older posts load on scroll', async ({ page, emptyServer }) => {
   }).toPass();
 });
 
-test('a reply gives a notice that waits out the Player, and opens the post', async ({ page, emptyServer }) => {
+test('a reply gives a notice that waits out the Player, and opens the post', async ({
+  page,
+  emptyServer,
+}) => {
   await installClock(page);
   await addNineMinuteRoutine(emptyServer);
   const [ana, ben] = [await emptyServer.member(), await emptyServer.member({ display_name: 'Ben' })];

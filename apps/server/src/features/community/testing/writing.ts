@@ -15,4 +15,3 @@ export const badTexts = (label: string, max: number) => [
   ['a\0b', `${label} has a character that can't be saved.`],
   ['a\uD83D', `${label} has a character that can't be saved.`],
 ];
-
