@@ -13,7 +13,7 @@ const forbidImports = (files, patterns, rules = {}) => ({
 const otherApps = { group: APPS, message: 'Apps share code through core, never with each other.' };
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '.data', '.cache', 'test-results', '**/*-env.d.ts']),
+  globalIgnores(['**/dist', '**/.expo', '.data', '**/.cache', 'test-results', '**/*-env.d.ts']),
   expo,
   { files: ['**/*.{ts,tsx}'], rules: typescript.configs.recommended.at(-1).rules },
   {

@@ -8,7 +8,7 @@ function serverProject(database: string) {
       root: import.meta.dirname,
       include: ['src/**/*.test.ts'],
       env: { TEST_DATABASE: database },
-      globalSetup: `src/testing/setup-${database}.ts`,
+      globalSetup: ['src/testing/setup-bundle.ts', `src/testing/setup-${database}.ts`],
       setupFiles: 'src/testing/setup-file.ts',
       testTimeout: 60_000,
       hookTimeout: 120_000,

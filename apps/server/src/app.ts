@@ -20,11 +20,10 @@ const COMPRESS_FROM_BYTES = 64 * 1024;
 /** The whole app, not yet listening. Closing it leaves the platform open. */
 export async function buildApp(platform: Platform, features = FEATURES): Promise<FastifyInstance> {
   const { settings } = platform;
-  const proxyHops = settings.mode === 'production' ? settings.PROXY_HOPS : 0;
   const app = Fastify({
     loggerInstance: platform.log,
     bodyLimit: MAX_BODY_BYTES,
-    trustProxy: (_address, hop) => hop < proxyHops,
+    trustProxy: settings.mode === 'production' && settings.TRUSTED_PROXIES,
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);

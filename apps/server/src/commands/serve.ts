@@ -39,10 +39,10 @@ function welcome(mode: Mode, port: number): string {
   ].join('\n');
 }
 
-/** Expired rows hold the addresses of people who may never have signed in. */
 async function tidy(platform: Platform): Promise<void> {
   await platform.limiter.forgetExpired();
   await forgetExpiredCodes(platform);
+  await platform.media.removeAbandoned();
 }
 
 function stopRequested(): Promise<void> {
@@ -55,7 +55,7 @@ function stopRequested(): Promise<void> {
 /** Runs the server until a signal, then finishes the requests under way and closes the database. */
 export async function serve(mode: Mode): Promise<void> {
   const settings = readSettings(mode, process.env);
-  if (mode === 'production') requireSettings(settings, ['DATABASE_URL', 'SMTP_URL', 'MAIL_FROM']);
+  if (mode === 'production') requireSettings(settings, ['DATABASE_URL', 'SMTP_URL']);
   else console.log('Opening the database…');
 
   const platform = await openPlatform(settings);

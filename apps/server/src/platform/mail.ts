@@ -5,9 +5,16 @@ export type SendMail = (mail: { to: string; subject: string; text: string }) => 
 
 const TIMEOUT_MS = 10_000;
 
-export function createMailer({ mode, SMTP_URL, MAIL_FROM }: Settings): SendMail {
+/** Most mail servers accept only their own user's address as the sender. */
+function defaultSender({ username, hostname }: URL): string {
+  const user = decodeURIComponent(username);
+  return `Veteran Fitness <${user.includes('@') ? user : `no-reply@${hostname}`}>`;
+}
+
+export function createMailer({ mode, SMTP_URL = '', MAIL_FROM }: Settings): SendMail {
   if (mode !== 'production') return async ({ to, subject }) => console.log(`For ${to}: ${subject}`);
 
+  const from = MAIL_FROM ?? defaultSender(new URL(SMTP_URL));
   const transport = createTransport({
     url: SMTP_URL,
     connectionTimeout: TIMEOUT_MS,
@@ -16,6 +23,6 @@ export function createMailer({ mode, SMTP_URL, MAIL_FROM }: Settings): SendMail 
   });
   return async ({ to, subject, text }) => {
     // As an object, the address is never parsed as a list or a group.
-    await transport.sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text });
+    await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
   };
 }

@@ -1,17 +1,21 @@
 import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { PATHS } from '../paths';
 
 export const MEDIA_KEY = /^[0-9a-f]{32}\.[a-z0-9]{3,4}$/;
 const SIGNED_FOR_SEC = 15 * 60;
+const SCRATCH_PREFIX = '.scratch-';
+const ABANDONED_AFTER_MS = 86_400_000;
 
 /** Files by key: the first 32 hex digits of their SHA-256, and their extension. */
 export interface MediaStore {
   /** Lends an empty directory beside the store, and removes it whatever happens. */
   withScratchDirectory<Result>(work: (directory: string) => Promise<Result>): Promise<Result>;
+  /** Removes the scratch directories of processes that were killed. */
+  removeAbandoned(): Promise<void>;
   /** Moves a file from a scratch directory into the store, and returns its key. */
   add(file: string): Promise<string>;
   /** Removes an upload. Starter clips are never removed. */
@@ -31,11 +35,19 @@ export function createMediaStore(uploads: string, secret: string, now: () => Dat
   return {
     async withScratchDirectory(work) {
       await mkdir(uploads, { recursive: true });
-      const directory = await mkdtemp(join(uploads, '.scratch-'));
+      const directory = await mkdtemp(join(uploads, SCRATCH_PREFIX));
       try {
         return await work(directory);
       } finally {
         await rm(directory, { recursive: true, force: true });
+      }
+    },
+    async removeAbandoned() {
+      const names = existsSync(uploads) ? await readdir(uploads) : [];
+      for (const name of names.filter((name) => name.startsWith(SCRATCH_PREFIX))) {
+        const directory = join(uploads, name);
+        const age = now().getTime() - (await stat(directory)).mtimeMs;
+        if (age > ABANDONED_AFTER_MS) await rm(directory, { recursive: true, force: true });
       }
     },
     async add(file) {

@@ -24,6 +24,7 @@ function json<Value>(schema: z.ZodType<Value>, error: string): z.ZodType<Value> 
   });
 }
 
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const;
 
 /** Every setting, by the name of its environment variable. docs/production.md describes them. */
@@ -42,7 +43,14 @@ const variables = z.object({
     .url({ protocol: /^smtps?$/, error: 'must be an address like smtps://user:password@host' })
     .optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
-  PROXY_HOPS: wholeNumber(0, 10).default(1),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .refine(
+      (list) => list.every((item) => proxy.safeParse(item).success),
+      'must list IP addresses or ranges, with commas',
+    )
+    .default(['loopback', 'uniquelocal']),
   REQUESTS_PER_MINUTE: wholeNumber(1, 100_000_000).default(1200),
   LLM_URL: z
     .url({ protocol: /^https?$/, error: 'must be an address like http://127.0.0.1:8080/v1' })

@@ -15,12 +15,16 @@ export interface ProcessOptions {
 
 /** Runs the command line in a process of its own, with none of this shell's settings. */
 export function runCommand({ env, args = [], built = false }: ProcessOptions) {
-  const program = built ? ['dist/cli.mjs'] : ['--import', 'tsx', 'src/cli.ts'];
+  const program = built ? 'dist/cli.mjs' : process.env.TEST_BUNDLE;
   const inherited = Object.entries(process.env).filter(([name]) => !SETTING_NAMES.includes(name));
-  const child = spawn(process.execPath, [...program, ...args], {
-    cwd: join(PATHS.migrations, '..'),
-    env: { ...Object.fromEntries(inherited), PORT: '0', ...env },
-  });
+  const child = spawn(
+    process.execPath,
+    [...(program ? [program] : ['--import', 'tsx', 'src/cli.ts']), ...args],
+    {
+      cwd: join(PATHS.migrations, '..'),
+      env: { ...Object.fromEntries(inherited), PORT: '0', ...env },
+    },
+  );
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
 

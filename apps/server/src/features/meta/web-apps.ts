@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { PATHS } from '../../paths';
 import type { Feature } from '../../platform/http/feature';
 
-const WEB_APPS = { '/app': PATHS.phoneApp, '/admin': PATHS.staffArea };
 // Expo and Vite put a content hash in the name of every file in these folders.
 const HASHED = /^(_expo\/static|assets)\//;
 
@@ -11,7 +10,7 @@ export const webApps: Feature = async (app) => {
   const page = { config: { access: 'public' }, schema: { hide: true } } as const;
   app.get('/', page, (_request, reply) => reply.redirect('/app/'));
 
-  for (const [prefix, root] of Object.entries(WEB_APPS)) {
+  for (const [prefix, root] of Object.entries({ '/app': PATHS.phoneApp, '/admin': PATHS.staffArea })) {
     app.get(prefix, page, (_request, reply) => reply.redirect(`${prefix}/`));
 
     app.get(

@@ -22,7 +22,12 @@ async function migrateAlone(config: pg.ClientConfig): Promise<void> {
 }
 
 export async function connectPostgres(url: string, log: Log): Promise<Connection> {
-  const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true };
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   await migrateAlone(config);
 
   const pool = new pg.Pool(config);
