@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Catalogue, Routine } from '@veteran-fitness/core/schemas/catalogue';
 import { bodyOf, button, expect, heading, openApp, signInByCode, startServer, tab, test } from './support';
 import {
   addNineMinuteRoutine,
@@ -58,12 +59,11 @@ test('after a cold start offline, weeks later, the app works from its cache and 
   const server = await startServer({ database: 'pglite', starterLibrary: true });
   const member = await server.member();
   for (const daysAgo of [1, 0]) await logSession(member, daysAgo);
-  const { exercises, routines } = bodyOf(await member.get('/catalogue'));
-  const [routine] = routines;
-  const clips = routine.items.map(
-    (item: { exercise_id: string }) =>
-      exercises.find(({ id }: { id: string }) => id === item.exercise_id).video_key,
-  );
+  const { exercises, routines }: Catalogue = bodyOf(await member.get('/catalogue'));
+  const clipsOf = ({ items }: Routine) =>
+    items.map((item) => exercises.find(({ id }) => id === item.exercise_id)!.video_key);
+  const routine = routines.find((each) => clipsOf(each).every(Boolean))!;
+  const clips = clipsOf(routine);
   await openApp(page, member);
   await expect(tile(page, 'Current streak: 2 days')).toBeVisible();
   await expect(page.getByTestId('routine-card').first()).toBeVisible();
@@ -100,7 +100,7 @@ test('after a cold start offline, weeks later, the app works from its cache and 
   }, `/media/${clips[0]}`);
   expect(range).toEqual([206, 10]);
 
-  const unopened = exercises.find(({ video_key }: { video_key: string }) => !clips.includes(video_key));
+  const unopened = exercises.find(({ video_key }) => video_key && !clips.includes(video_key))!;
   await page.goto(`${member.url}/app/exercise/${unopened.id}`);
   await expect(page.getByText('Video unavailable')).toBeVisible();
 });

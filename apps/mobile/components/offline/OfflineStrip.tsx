@@ -8,18 +8,23 @@ import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/stores/connection';
 import { useWaitingSessionCount } from '@/stores/queue';
 
-/** Pushes the screen down, so that it covers nothing. */
+/** Pushes the screen down, so that it covers nothing. It is on every screen, so its text grows only a little. */
 export function OfflineStrip(): ReactElement | null {
   const offline = useIsOffline();
   const waiting = useWaitingSessionCount();
-  const detail = waiting > 0 ? `${countOf(waiting, 'workout')} to upload` : 'Workouts still work';
+  const detail = waiting > 0 ? `${countOf(waiting, 'workout')} to upload` : 'You can still train';
   const message = offline ? `Offline · ${detail}` : undefined;
   useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" className="flex-row items-center justify-center gap-2 bg-offline px-4 py-1.5">
       <Icon shape={WifiOff} tone="on-offline" size={18} />
-      <Text variant="label" tone="on-offline">
+      <Text
+        variant="label"
+        tone="on-offline"
+        maxFontSizeMultiplier={1.4}
+        className="web:text-[length:min(1rem,22px)] web:leading-[1.375]"
+      >
         {message}
       </Text>
     </View>

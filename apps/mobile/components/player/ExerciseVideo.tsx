@@ -1,4 +1,5 @@
 import { VIDEO_KIND_LABELS } from '@veteran-fitness/core/contract';
+import { PALETTE } from '@veteran-fitness/core/palette';
 import type { Exercise } from '@veteran-fitness/core/schemas/catalogue';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
@@ -97,6 +98,8 @@ export function ExerciseVideo({
         role="img"
         aria-label={`${kind} of ${title}`}
         className={classes('overflow-hidden rounded-lg bg-fill', grow ? 'min-h-44 grow' : 'aspect-[4/3]')}
+        // Animated clips are drawn on the light fill, so their margins match them in the dark theme too.
+        style={video_kind === 'animated' && { backgroundColor: PALETTE.light.fill }}
       >
         <Clip
           key={video_key}

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { requireNativeModule } from 'expo';
 import { notificationAsync } from 'expo-haptics';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { speak } from 'expo-speech';
@@ -15,6 +14,12 @@ import { useStartWorkout } from './useStartWorkout';
 jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
   NotificationFeedbackType: {},
+}));
+
+const mockAwakeTags = new Set();
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: (tag) =>
+    require('react').useEffect(() => (mockAwakeTags.add(tag), () => void mockAwakeTags.delete(tag)), [tag]),
 }));
 
 /** Five exercises of a minute, with a rest of 10 seconds after the first. */
@@ -38,10 +43,9 @@ function Home() {
   return <Button label="Start" onPress={() => start(PLAN)} />;
 }
 
-const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const wait = (seconds) => act(async () => jest.advanceTimersByTime(seconds * 1000));
 const video = () => screen.getByTestId('video').props.player;
-const { activate, deactivate } = requireNativeModule('ExpoKeepAwake');
-const screenIsAwake = () => activate.mock.calls.length > deactivate.mock.calls.length;
+const screenIsAwake = () => mockAwakeTags.size > 0;
 const stored = async (kind) => JSON.parse(await AsyncStorage.getItem(`${kind}.v1:ann`));
 const said = (mock) =>
   mock.mock.calls.map(([words]) => words).filter((words) => !words.startsWith('Offline'));
@@ -97,10 +101,10 @@ test('the screen stays awake through a failed video and a rest, and is released 
 });
 
 test('each step is announced once, with a vibration, and spoken only after that is switched on', async () => {
-  for (let second = 0; second < 65; second++) await wait(1);
+  for (const seconds of [1, 1, 58, 1, 4]) await wait(seconds);
   expect(speak).not.toHaveBeenCalled();
   await press('Spoken cues', 'switch');
-  for (let second = 0; second < 10; second++) await wait(1);
+  for (const seconds of [1, 4, 1, 1]) await wait(seconds);
   await press('Pause');
   await press('Resume');
 

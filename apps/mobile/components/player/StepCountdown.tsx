@@ -6,6 +6,12 @@ import { Heading, Text } from '@/components/ui/Text';
 import { classes } from '@/lib/theme';
 import { usePlayer } from '@/stores/player';
 
+// Already large, so it grows only as far as body text does at 200%, which leaves room for the video.
+const LARGE_TEXT = {
+  maxFontSizeMultiplier: 1.3,
+  className: 'text-center web:text-[length:max(28px,1.125rem)] web:leading-[1.2]',
+};
+
 /** The part that is read from across the room: how long, and at what. */
 export function StepCountdown({ step, paused }: { step: Step; paused: boolean }): ReactElement {
   const lengthSec = (step.endMs - step.startMs) / 1000;
@@ -19,11 +25,7 @@ export function StepCountdown({ step, paused }: { step: Step; paused: boolean })
   return (
     <View className="gap-2">
       <View>
-        <Text
-          variant={resting || paused ? 'title' : 'subheading'}
-          tone={paused ? 'ink' : 'accent'}
-          className="min-h-9 text-center leading-[2.125rem]"
-        >
+        <Text variant="title" tone={paused ? 'ink' : 'accent'} {...LARGE_TEXT}>
           {paused ? 'Paused' : resting ? 'Rest' : placeOf(step)}
         </Text>
         <Text
@@ -50,7 +52,7 @@ export function StepCountdown({ step, paused }: { step: Step; paused: boolean })
       </Progress.Root>
       {/* A browser reads this region when the step changes. Phones are told by `useStepCues`. */}
       <View aria-live={Platform.OS === 'web' ? 'polite' : 'off'} className="pt-1">
-        <Heading variant="title" className="text-center">
+        <Heading variant="title" {...LARGE_TEXT}>
           {resting ? restTitle : step.exercise.title}
         </Heading>
       </View>

@@ -22,8 +22,8 @@ export function WorkoutBar(): ReactElement | null {
     >
       <Icon shape={CirclePause} tone="on-accent" size={28} />
       <View className="flex-1">
-        <Text variant="label" tone="on-accent" numberOfLines={1}>
-          Resume workout
+        <Text variant="label" tone="on-accent">
+          Resume
         </Text>
         <Text variant="caption" tone="on-accent" numberOfLines={1}>
           {place} · {title}

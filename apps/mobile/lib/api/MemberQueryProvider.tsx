@@ -1,6 +1,6 @@
 import { IsRestoringProvider, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { openMemberData } from '@/lib/offline/member-data';
+import { forgetCachedData, openMemberData } from '@/lib/offline/member-data';
 import { keepAppOffline } from '@/lib/offline/service-worker';
 import { useAuth } from '@/stores/auth';
 import { watchConnection } from '@/stores/connection';
@@ -28,7 +28,7 @@ export function MemberQueryProvider({ children }: PropsWithChildren): ReactEleme
     return watchConnection();
   }, []);
   useEffect(() => {
-    if (!userId || !token) return;
+    if (!userId || !token) return forgetCachedData();
     const { opened, close } = openMemberData({ userId, token }, client);
     void opened.then(() => setRestoredClient(client));
     return close;

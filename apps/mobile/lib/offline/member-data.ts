@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { useAuth, type Account } from '@/stores/auth';
+import type { Account } from '@/stores/auth';
 import { closeWorkout, eraseWorkout, loadWorkout } from '@/stores/player';
 import { queueOf } from '@/stores/queue';
 import { clearCache } from './storage';
@@ -34,10 +34,13 @@ export function openMemberData(
       stopUploads?.();
       cache.stop();
       closeWorkout();
-      // Signing out clears the cache. The queue and the workout in progress wait for their member.
-      if (useAuth.getState().account?.userId !== account.userId) void clearCache().catch(() => undefined);
     },
   };
+}
+
+/** With no one signed in, nothing cached stays. A queue and a workout in progress wait for their member. */
+export function forgetCachedData(): void {
+  clearCache().catch(() => undefined);
 }
 
 /** For a deleted account: removes its queue, its workout in progress and the cache from this device. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EMPTY_HISTORY, shiftDate, totalsOn, withSessions } from '@veteran-fitness/core/progress';
+import type { Post } from '@veteran-fitness/core/schemas/community';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -8,7 +9,8 @@ import { bodyOf, onPostgres, type Member } from '../../testing';
 import { useServer } from '../../testing/use-server';
 
 const TODAY = '2027-01-06';
-const server = useServer();
+// One test makes the database fail on purpose.
+const server = useServer({ env: { LOG_LEVEL: 'silent' } });
 beforeAll(() => server.setClock?.(`${TODAY}T15:00:00Z`));
 
 function sessionOn(day: number | string, changes = {}) {
@@ -154,7 +156,11 @@ describe('milestones', () => {
       { ...streak, author_name: 'Pat' },
     ]);
     expect((await save(member, sessionOn(0))).milestone_posts).toEqual([]);
-    expect(await postsOf(member)).toEqual(['3-day streak', 'First workout']);
+    const feed = bodyOf(await (await server.member()).get('/posts')).items;
+    expect(feed.filter(({ author_id }: Post) => author_id === member.id)).toMatchObject([
+      streak,
+      { body: 'First workout' },
+    ]);
   });
 
   test.each([
