@@ -199,10 +199,10 @@ test('a reply gives a notice that waits out the Player, and opens the post', asy
   await page.clock.fastForward(30_000);
   expect((await (await polled).json()).items).toHaveLength(1);
   await button(page, 'Quit').click();
-  await expect(page.getByText('Ben replied')).toHaveCount(0);
+  await expect(page.getByText('New reply')).toHaveCount(0);
   await page.getByRole('alertdialog').getByRole('button').first().click();
 
-  await button(page, 'Ben replied to your post.').click();
+  await button(page, 'New reply from Ben.').click();
   await expect(heading(page, 'Post')).toBeVisible();
   await expect(rows(page, 'comment')).toHaveText([/Enjoy it/]);
   await expect.poll(async () => bodyOf(await ana.get('/notices')).items).toEqual([]);

@@ -28,11 +28,12 @@ export function ChatPage(): ReactElement {
   const options = useOptions();
   const offline = useIsOffline();
   const list = useRef<FlashListRef<ChatMessage>>(null);
+  const showNewest = (): void => list.current?.scrollToEnd({ animated: false });
   const draft = useDraft({
     place: 'chat',
     rule: TEXT_RULES.chatMessage,
     send,
-    onSent: () => list.current?.scrollToEnd({ animated: false }),
+    onSent: showNewest,
   });
 
   function renderRoom(): ReactElement {
@@ -58,6 +59,8 @@ export function ChatPage(): ReactElement {
         )}
         ListHeaderComponent={<MoreButton query={history} label="Show older messages" />}
         ListFooterComponent={<RefreshError query={history} />}
+        // It starts at the top of the last message, which large text can make taller than the list.
+        onLoad={showNewest}
         onStartReached={() => loadMore(history)}
         maintainVisibleContentPosition={FOLLOW_NEWEST}
         keyboardShouldPersistTaps="handled"

@@ -41,8 +41,8 @@ export function ReportSheet({ type, item, onClose }: ReportSheetProps): ReactEle
       <DraftError draft={draft} />
       <DraftField draft={draft} label="Reason" placeholder="What is wrong with it?" className="h-28" />
       <Text variant="detail" tone="muted">
-        Only moderators see your report. If someone may be in danger, use Get help now instead of waiting for
-        a reply.
+        Only moderators see your report, and perhaps not at once. If someone may be in danger, use “Get help
+        now” at the top of Community.
       </Text>
     </Sheet>
   );

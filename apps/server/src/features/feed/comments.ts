@@ -58,7 +58,7 @@ export function createComment(
       await sendNotice(tx, {
         user_id: post.author_id,
         kind: 'reply',
-        body: `${created.author_name} replied to your post.`,
+        body: `New reply from ${created.author_name}.`,
         post_id: postId,
         comment_id: created.id,
       });

@@ -24,7 +24,7 @@ test("a reply gives the post's author a notice, which only they can clear", asyn
   await commentOn(post, ben);
 
   const notices = await noticesOf(ana);
-  expect(notices).toMatchObject([{ kind: 'reply', body: 'Ben replied to your post.', post_id: post.id }]);
+  expect(notices).toMatchObject([{ kind: 'reply', body: 'New reply from Ben.', post_id: post.id }]);
   expect(await noticesOf(ben)).toEqual([]);
   await ben.delete(`/notices/${notices[0].id}`);
   expect(await noticesOf(ana)).toEqual(notices);
