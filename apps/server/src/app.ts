@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { FEATURES } from './features';
+import { failureCode } from './platform/database/failures';
 import { notFound } from './platform/errors';
 import { denyByDefault } from './platform/http/access';
 import { handleError } from './platform/http/error-handler';
@@ -31,6 +32,11 @@ export async function buildApp(platform: Platform, features = FEATURES): Promise
   app.setErrorHandler(handleError);
 
   await app.register(websocket, {
+    errorHandler(err, socket, request) {
+      // A broken frame is the sender's fault, not ours.
+      request.log[failureCode(err).startsWith('WS_ERR') ? 'info' : 'error']({ err }, 'A socket failed');
+      socket.terminate();
+    },
     options: {
       maxPayload: MAX_FRAME_BYTES,
       // Choosing `bearer` keeps the token, the other subprotocol, out of the reply.

@@ -28,6 +28,8 @@ export function createLog({ mode, LOG_LEVEL }: Settings, destination?: Destinati
   return pino(
     {
       level: LOG_LEVEL ?? (inProduction ? 'info' : 'warn'),
+      // The WebSocket plugin logs a whole address under this name.
+      redact: ['path'],
       serializers: {
         err: (error) => describeError(error, !inProduction),
         // The route's pattern, since a full address can hold a search or a signature.

@@ -26,7 +26,7 @@ export async function startMailbox() {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
     codeFor: (email: string) =>
-      messages.findLast(({ to }) => to.includes(email))!.source.match(/code is (\d{6})/)![1],
+      messages.findLast(({ to }) => to.includes(email))!.source.match(/code is (\d{6})/)![1]!,
     stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
