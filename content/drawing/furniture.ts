@@ -170,6 +170,6 @@ export const counter: Surface[] = [
 
 export const WALL_Z = 60;
 export const wall: Surface[] = [
-  box([-60, 0, WALL_Z], [60, 182, WALL_Z + 12], 0.8, 0xf6f3ff),
+  box([-60, 0, WALL_Z], [60, 182, WALL_Z + 12], 0.8, 0xe6e1f7),
   box([-60.3, 0, WALL_Z - 1.2], [60.3, 9, WALL_Z + 12.3], 0.5, WOOD),
 ];

@@ -1,4 +1,4 @@
-import { arm, arms, foot, hand, leg, type Pose } from '../animation/pose';
+import { arms, foot, hand, leg, type Pose } from '../animation/pose';
 import { cos, sin, X, Y, Z } from '../animation/space';
 import { bothSides, hold, move, trace } from '../animation/timeline';
 import { chair, wheelchair } from '../drawing/furniture';
@@ -22,8 +22,8 @@ const footUp = (ankle: number): Pose => ({
   rightLeg: leg({ forward: 88, out: 4, knee: 35, ankle }),
 });
 const pump = [move(1, footUp(38)), move(1, footUp(-18))];
-const atEdge = { ...seatedAt(15), ...arms(onThigh(20)) };
-const legOut = { ...atEdge, rightLeg: foot(12, 89.5, { heel: -55, toeOut: 2 }) };
+const atEdge = { ...seatedAt(16), ...arms(onThigh(20)) };
+const legOut = { ...atEdge, rightLeg: foot(12, 95.4, { heel: -55, toeOut: 2 }) };
 const armForward = {
   ...inWheelchair,
   rightArm: hand('chest', [8, -6, 56], [-1, 0, 0], { elbow: [1, -0.5, 0] }),

@@ -36,7 +36,7 @@ const swinging = (angle: number): Pose => ({
   ...ON_LEFT_LEG,
   tilt: -3,
   rightLeg: leg({
-    forward: 10 + 26 * sin(angle) + 11 * cos(angle) ** 2,
+    forward: 8 + 27 * sin(angle) + 11 * cos(angle) ** 2,
     out: 5,
     knee: 8 + 26 * cos(angle) ** 2,
     ankle: -8,

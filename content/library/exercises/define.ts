@@ -5,11 +5,14 @@ export const SEATED: Location[] = ['home', 'chair'];
 export const ANYWHERE: Location[] = ['home', 'outdoors', 'gym'];
 export const INDOORS: Location[] = ['home', 'gym'];
 
-export const SIT_TALL = 'Sit tall on a firm chair without wheels, feet flat.';
-export const SIT_FORWARD = 'Sit toward the front of a firm chair without wheels, feet flat.';
+export const SIT_TALL = 'Sit tall on a firm chair that cannot roll, feet flat.';
+export const SIT_FORWARD = 'Sit toward the front of a firm chair that cannot roll, feet flat.';
 export const SIT_ANYWHERE = 'Sit tall on a firm chair, or in a wheelchair with the brakes on.';
 export const STAND_TALL = 'Stand tall, feet hip-width apart and knees soft.';
 export const HOLD_SUPPORT = 'Face a counter or fixed rail and hold it with both hands.';
+
+/** For a foot that goes forward, where it would kick a counter. */
+export const HOLD_RAIL = 'Face a fixed rail and hold it, or stand beside a counter with one hand on it.';
 
 export const HIP_CAUTION = 'After a hip replacement, keep to the limits that your surgeon gave you.';
 export const SHOULDER_CAUTION = 'Stop below any height that pinches your shoulder.';

@@ -1,4 +1,4 @@
-import { ANYWHERE, defineExercises, HOLD_SUPPORT, SUPPORT_CAUTION } from './define';
+import { ANYWHERE, defineExercises, HOLD_RAIL, HOLD_SUPPORT, SUPPORT_CAUTION } from './define';
 
 export const standingBalance = defineExercises({ category: 'balance', locations: ANYWHERE }, [
   {
@@ -71,7 +71,7 @@ export const standingBalance = defineExercises({ category: 'balance', locations:
     title: 'Clock Taps',
     aliases: ['three-way toe taps', 'star taps', 'fall prevention'],
     steps: [
-      HOLD_SUPPORT,
+      HOLD_RAIL,
       'Stand on one leg, knee soft.',
       'Tap the other foot to the front, to the side and behind you.',
       'Set it down and change legs.',

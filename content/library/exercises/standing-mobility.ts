@@ -2,6 +2,7 @@ import {
   ANYWHERE,
   defineExercises,
   HIP_CAUTION,
+  HOLD_RAIL,
   HOLD_SUPPORT,
   SHOULDER_CAUTION,
   SPINE_CAUTION,
@@ -82,8 +83,8 @@ export const standingMobility = defineExercises({ category: 'mobility', location
     title: 'Supported Leg Swings',
     aliases: ['hip swings', 'pendulum', 'hips', 'warm-up'],
     steps: [
-      HOLD_SUPPORT,
-      "Step back to arm's length and shift your weight onto one leg.",
+      HOLD_RAIL,
+      'Shift your weight onto one leg, with clear space ahead and behind.',
       'Swing the other leg gently forward and back, three times.',
       'Set it down and change legs.',
     ],
@@ -108,7 +109,7 @@ export const standingMobility = defineExercises({ category: 'mobility', location
     title: 'Standing Hamstring Stretch',
     aliases: ['back of thigh stretch', 'leg stretch', 'cool-down'],
     steps: [
-      HOLD_SUPPORT,
+      HOLD_RAIL,
       'Put one heel forward, knee straight and toes up.',
       'Bend the other knee and push your hips back, keeping your back long.',
       'Hold for 10 seconds, then change legs.',

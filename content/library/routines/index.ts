@@ -1,10 +1,18 @@
 import type { StarterRoutine } from '../types';
-import { equipmentRoutines } from './equipment';
-import { seatedRoutines } from './seated';
-import { standingRoutines } from './standing';
+import { balance } from './balance';
+import { bands } from './bands';
+import { chair } from './chair';
+import { dumbbells } from './dumbbells';
+import { gym } from './gym';
+import { mobility } from './mobility';
+import { strength } from './strength';
 
 export const starterRoutines: StarterRoutine[] = [
-  ...seatedRoutines,
-  ...standingRoutines,
-  ...equipmentRoutines,
+  ...mobility,
+  ...balance,
+  ...strength,
+  ...chair,
+  ...bands,
+  ...dumbbells,
+  ...gym,
 ];
