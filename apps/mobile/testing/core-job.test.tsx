@@ -1,0 +1,47 @@
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+const PATIENCE = { timeout: 30_000 };
+const press = async (role, name) =>
+  fireEvent.press((await screen.findAllByRole(role, { name }, PATIENCE))[0]);
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+const see = async (text) => expect(await screen.findByText(text, {}, PATIENCE)).toBeOnTheScreen();
+
+test('a new member signs in, finds a routine that fits, finishes it and sees it counted', async () => {
+  renderRouter('./app');
+  // The server answers in real time, so updates cannot all be wrapped in act().
+  jest.useRealTimers();
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await type('E-mail address', `${crypto.randomUUID()}@example.test`);
+  await press('button', 'Send me a code');
+  await type('Sign-in code', '123 456');
+
+  await press('checkbox', /Bodyweight only/);
+  await press('button', 'Next');
+  await press('radio', '5 minutes');
+  await press('button', 'Next');
+  await press('radio', /In a chair/);
+  await press('checkbox', /Mobility/);
+  await press('button', 'Save and see my workouts');
+  await see('5 min · In a chair · No equipment');
+
+  await press('tab', 'Library');
+  await type('Search exercises and routines', 'dumbell curl');
+  await see(/Close matches/);
+  await press('button', /^Seated Dumbbell Curl: .*needs equipment/);
+  await see('Alternatives that fit you');
+  await press('button', 'Back');
+
+  await press('tab', 'Home');
+  await press('button', /minutes, \d+ exercises, gentle, seated, builds mobility/);
+  await see('Why this fits you');
+  await press('button', 'Start');
+  await see('Pause');
+  const realNow = performance.now.bind(performance);
+  jest.spyOn(performance, 'now').mockImplementation(() => realNow() + 7 * 60_000);
+  await see('Workout complete');
+
+  await press('button', 'Save');
+  await press('button', 'See progress');
+  expect(await screen.findByLabelText('Workouts: 1', {}, PATIENCE)).toBeOnTheScreen();
+});
