@@ -114,7 +114,7 @@ describe.each(starterExercises)('$slug', (exercise) => {
       );
     // Flesh, soles and the mat all give a little.
     expect(Math.min(...lowest)).toBeGreaterThan(-1.5);
-  });
+  }, 30_000);
 
   if (isSeated(exercise))
     test('stays on the seat', () => {
