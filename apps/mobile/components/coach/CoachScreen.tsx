@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { DraftBar } from '@/components/community/DraftBar';
 import { GetHelpButton } from '@/components/help/GetHelpButton';
-import { UrgentNotice } from '@/components/help/UrgentNotice';
+import { UrgentNotice, useUrgentWording } from '@/components/help/UrgentNotice';
 import { Notice, useAnnouncement } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -24,13 +24,14 @@ export function CoachScreen(): ReactElement {
     send: ({ body }) => ask.mutateAsync(body),
   });
   const typed = useWatch({ control: question.field.control, name: question.field.name });
+  const urgent = useUrgentWording(typed);
   useAnnouncement(ask.data?.reply);
 
   const unanswered = (key: string, notice: ReactElement): Status => ({
-    key,
+    key: urgent ? `${key} urgent` : key,
     content: (
       <>
-        <UrgentNotice typed={typed} />
+        <UrgentNotice wording={urgent} />
         {notice}
       </>
     ),

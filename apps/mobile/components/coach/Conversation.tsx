@@ -48,14 +48,14 @@ export function Conversation({ status }: { status: Status | undefined }): ReactE
   const ranking = useRanking().ranked?.ranking;
   const offline = useIsOffline();
   const scroller = useRef<ScrollView>(null);
-  const revealed = useRef<string>(undefined);
+  const revealed = useRef<{ question?: string; status?: string }>({});
   const messages = history.data ?? [];
   const lastQuestion = messages.findLast((message) => message.role === 'user');
 
   // To the start of what is new and not the end, since with large text an answer fills several screens.
-  const reveal = (key: string, { nativeEvent }: LayoutChangeEvent): void => {
-    if (key !== (status?.key ?? lastQuestion?.id) || key === revealed.current) return;
-    revealed.current = key;
+  const reveal = (part: 'question' | 'status', key: string, { nativeEvent }: LayoutChangeEvent): void => {
+    if (revealed.current[part] === key) return;
+    revealed.current[part] = key;
     scroller.current?.scrollTo({ y: nativeEvent.layout.y - 8, animated: false });
   };
 
@@ -87,12 +87,15 @@ export function Conversation({ status }: { status: Status | undefined }): ReactE
         />
       )}
       {messages.map((message) => (
-        <View key={message.id} onLayout={(event) => reveal(message.id, event)}>
+        <View
+          key={message.id}
+          onLayout={(event) => message === lastQuestion && reveal('question', message.id, event)}
+        >
           <MessageBubble message={message} ranking={ranking} />
         </View>
       ))}
       {status && (
-        <View key={status.key} className="gap-3" onLayout={(event) => reveal(status.key, event)}>
+        <View key={status.key} className="gap-3" onLayout={(event) => reveal('status', status.key, event)}>
           {status.content}
         </View>
       )}

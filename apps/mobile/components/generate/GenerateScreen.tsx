@@ -1,4 +1,4 @@
-import { GOAL_LABELS, TEXT_RULES } from '@veteran-fitness/core/contract';
+import { GOAL_LABELS, LIMITS, TEXT_RULES } from '@veteran-fitness/core/contract';
 import { GENERATION_FAILED } from '@veteran-fitness/core/generation';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, type ReactElement } from 'react';
@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { DraftField } from '@/components/community/DraftField';
 import { GetHelpButton } from '@/components/help/GetHelpButton';
-import { UrgentNotice } from '@/components/help/UrgentNotice';
+import { UrgentNotice, useUrgentWording } from '@/components/help/UrgentNotice';
 import { SituationBar } from '@/components/situation/SituationBar';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -44,6 +44,7 @@ function Generator({ ranking, profile }: Ranked): ReactElement {
     },
   });
   const typed = useWatch({ control: goal.field.control, name: goal.field.name });
+  const urgent = useUrgentWording(typed);
 
   return (
     <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
@@ -61,7 +62,7 @@ function Generator({ ranking, profile }: Ranked): ReactElement {
           placeholder="Like “looser shoulders” or “no squats”"
           className="min-h-20 web:[field-sizing:content]"
         />
-        <UrgentNotice typed={typed} />
+        <UrgentNotice wording={urgent} />
         {generate.error && !offline && (
           <Notice kind="error" message={refusalOf(generate.error)?.message ?? GENERATION_FAILED} />
         )}
@@ -74,6 +75,9 @@ function Generator({ ranking, profile }: Ranked): ReactElement {
           busy={generate.isPending}
           onPress={goal.submit}
         />
+        <Text variant="detail" tone="muted">
+          {`You get up to ${LIMITS.generatedOptions} workouts made from library exercises, and can ask ${LIMITS.generationsPerDay} times a day.`}
+        </Text>
       </View>
       {generated && !generate.isPending && (
         <View onLayout={reveal}>

@@ -6,9 +6,12 @@ import { GetHelpButton } from './GetHelpButton';
 
 const LONGEST_READ = 2000;
 
-/** The emergency wording, for typed text that calls for it and that the server will not answer. */
-export function UrgentNotice({ typed }: { typed: string }): ReactElement | null {
-  const wording = emergencyWording(typed.slice(0, LONGEST_READ), useHelpContacts());
+/** The emergency wording, worked out on the phone for typed text that the server will not answer. */
+export function useUrgentWording(typed: string): string | null {
+  return emergencyWording(typed.slice(0, LONGEST_READ), useHelpContacts());
+}
+
+export function UrgentNotice({ wording }: { wording: string | null }): ReactElement | null {
   if (!wording) return null;
   return (
     <Notice kind="error" message={wording}>

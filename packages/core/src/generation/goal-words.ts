@@ -9,7 +9,7 @@ export const REFUSALS = setOf(`
 `);
 
 /** A clause that holds one of these, or an aim, is free of another clause's refusal or ailment. */
-export const WISHES = setOf('want need love prefer more just only focus help instead');
+export const WISHES = setOf('want need love prefer more just only focus help instead better improve build');
 
 /** Whatever shares a sentence with one of these is to be spared. */
 export const AILMENTS = setOf(`
@@ -52,7 +52,9 @@ export const HARD = setOf('hard harder tough tougher challenge challenging inten
 export const AIMS: Record<string, ReadonlySet<string>> = {
   balance: setOf('fall falls falling steady steadier unsteady stability stable wobbly'),
   strength: setOf('strong stronger strengthen strengthening muscle muscles weak tone'),
-  mobility: setOf('flexible flexibility stiff stiffness loosen limber supple stretching'),
+  mobility: setOf(
+    'flexible flexibility stiff stiffness loose looser loosen loosening limber supple stretching',
+  ),
   cardio: setOf('stamina endurance aerobic'),
   relaxation: setOf('relax relaxing calm sleep stress unwind'),
 };

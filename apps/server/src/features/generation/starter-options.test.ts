@@ -70,7 +70,7 @@ test("the member's equipment is put to use, and asking again gives something new
 });
 
 test.each([
-  ['Looser shoulders', /shoulder/],
+  ['Looser shoulders, bad knee', /shoulder/],
   ['my sholders', /shoulder/],
   ['stronger legs for the stairs', /squat|leg-raise|sit-to-stand|knee|heel-raises/],
   ['push ups', /push-up/],
