@@ -36,7 +36,7 @@ export default defineConfig([
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: ['apps/mobile/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['e2e/**', 'apps/server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbidImports(
     ['packages/core/**/*.ts'],
