@@ -11,7 +11,9 @@ async function faultsOnTour(page, server, check) {
   const faults = [];
   let stops = 0;
   await tour(page, server, async (name) => {
-    await page.screenshot({ path: test.info().outputPath(`${String(++stops).padStart(2, '0')} ${name}.png`) });
+    await page.screenshot({
+      path: test.info().outputPath(`${String(++stops).padStart(2, '0')} ${name}.png`),
+    });
     faults.push(...(await check(page)).map((fault) => `${name}: ${fault}`));
   });
   return faults;

@@ -46,11 +46,17 @@ async function useBothApps(address: string): Promise<void> {
     await page.getByLabel('E-mail address').fill('curator@example.test');
     await page.getByRole('button', { name: 'Send me a code' }).click();
     await page.getByLabel('Sign-in code').fill('123456');
-    await page.getByRole('button', { name: /^Start / }).first().click();
+    await page
+      .getByRole('button', { name: /^Start / })
+      .first()
+      .click();
     await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0);
 
     assert.deepEqual(missing, []);
-    assert.ok(await page.evaluate(() => [...document.fonts].some((font) => font.status === 'loaded')), 'No font loaded.');
+    assert.ok(
+      await page.evaluate(() => [...document.fonts].some((font) => font.status === 'loaded')),
+      'No font loaded.',
+    );
   } finally {
     await browser.close();
   }

@@ -15,7 +15,7 @@ export function cutOffText(page: Page): Promise<string[]> {
     const words = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (words.nextNode()) {
       const holder = words.currentNode.parentElement!;
-      if (holder.closest('[inert], [aria-hidden=true]') || !holder.checkVisibility({ opacityProperty: true })) continue;
+      if (holder.closest('[inert]') || !holder.checkVisibility({ opacityProperty: true })) continue;
       const range = document.createRange();
       range.selectNode(words.currentNode);
       const { left, right, width } = range.getBoundingClientRect();

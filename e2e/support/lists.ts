@@ -27,7 +27,7 @@ export async function readList(page: Page, testId: 'exercise-row' | 'routine-car
           .map((row) => ({ row, box: row.getBoundingClientRect() }))
           .filter(({ box }) => box.bottom > view.top && box.top < view.bottom)
           .sort((a, b) => a.box.top - b.box.top)
-          .forEach(({ row }) => seen.add(row.ariaLabel ?? row.querySelector('[aria-label]')!.ariaLabel!));
+          .forEach(({ row }) => seen.add(row.querySelector('[aria-label]')!.ariaLabel!));
       }
       return [...seen].slice(0, most);
     },

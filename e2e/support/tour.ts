@@ -16,7 +16,7 @@ export async function tour(page: Page, server: ServerProcess, stop: (name: strin
     await press('Close');
   };
   const neighbour = await server.member();
-  const post = await postBy(neighbour, `First week done. The seated routines suit my knee. ${newEmail()}`);
+  const post = await postBy(neighbour, 'First week done. The seated routines suit my knee.');
   await commentOn(post, neighbour, 'Ten minutes a day adds up.');
 
   await page.clock.install();

@@ -29,16 +29,14 @@ export async function addNineMinuteRoutine(
     .insert(routines)
     .values({ title: 'Nine Minutes', source: 'curated', published: true })
     .returning();
-  await db
-    .insert(routineItems)
-    .values(
-      moves.map(({ id }, position) => ({
-        routine_id: routine!.id,
-        position,
-        exercise_id: id,
-        rest_sec: position < 2 ? 15 : 0,
-      })),
-    );
+  await db.insert(routineItems).values(
+    moves.map(({ id }, position) => ({
+      routine_id: routine!.id,
+      position,
+      exercise_id: id,
+      rest_sec: position < 2 ? 15 : 0,
+    })),
+  );
   return routine!;
 }
 

@@ -23,7 +23,7 @@ test('a new member signs in, finds a routine that fits, finishes it and sees it 
   await press('radio', /In a chair/);
   await press('checkbox', /Mobility/);
   await press('button', 'Save and see my workouts');
-  await see('5 min · In a chair · No equipment');
+  await see('Fits you');
 
   await press('tab', 'Library');
   await type('Search exercises and routines', 'dumbell curl');

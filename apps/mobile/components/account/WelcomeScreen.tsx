@@ -44,7 +44,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen>
       <View className="grow justify-center gap-4 py-4">
-        <Image source={appIcon} alt="" style={{ width: 72, height: 72, borderRadius: 18 }} />
+        <Image source={appIcon} accessibilityLabel="" style={{ width: 72, height: 72, borderRadius: 18 }} />
         <View className="gap-1">
           <Heading level={1} tone="accent" className="text-3xl">
             Veteran Fitness

@@ -6,7 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FitBadges } from '@/components/fit/FitBadges';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { SummaryButton } from '@/components/ui/SummaryButton';
 import { exerciseFacts } from './facts';
 import { Thumbnail } from './Thumbnail';
 
@@ -21,9 +21,9 @@ export const ExerciseRow = memo(function ExerciseRow({
 }: ExerciseRowProps): ReactElement {
   const fit = exerciseFit(exercise, situation);
   return (
-    <Touchable
+    <SummaryButton
       testID="exercise-row"
-      aria-label={exerciseSentence(exercise, fit)}
+      sentence={exerciseSentence(exercise, fit)}
       className="flex-row flex-wrap gap-3 border-b border-line py-3"
       onPress={() => router.push(`/exercise/${exercise.id}`)}
     >
@@ -35,6 +35,6 @@ export const ExerciseRow = memo(function ExerciseRow({
         </Text>
         <FitBadges fit={fit} />
       </View>
-    </Touchable>
+    </SummaryButton>
   );
 });

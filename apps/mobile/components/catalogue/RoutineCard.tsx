@@ -18,7 +18,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { SummaryButton } from '@/components/ui/SummaryButton';
 import { routineFacts } from './facts';
 import { Thumbnail } from './Thumbnail';
 
@@ -42,8 +42,8 @@ export const RoutineCard = memo(function RoutineCard({ routine, situation }: Rou
   const doable = fit.reasons.every(({ kind, met }) => met || kind === 'length' || kind === 'goal');
   return (
     <Card testID="routine-card" className="mb-3 gap-0 p-0">
-      <Touchable
-        aria-label={routineSentence(routine, fit)}
+      <SummaryButton
+        sentence={routineSentence(routine, fit)}
         className="gap-2.5 px-4 pt-4"
         onPress={() => router.push(`/routine/${id}`)}
       >
@@ -64,7 +64,7 @@ export const RoutineCard = memo(function RoutineCard({ routine, situation }: Rou
           {droppedNotice(routine) ?? preview(routine)}
         </Text>
         {steps.length > 0 && <FitBadges fit={fit} />}
-      </Touchable>
+      </SummaryButton>
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">
         <FitMeter score={fit.score} outOf={TOP_SCORE.routine} />
         {steps.length > 0 &&

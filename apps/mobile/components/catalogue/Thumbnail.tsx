@@ -26,7 +26,7 @@ export function Thumbnail({
         <Image
           source={mediaUrl(key)}
           recyclingKey={key}
-          alt=""
+          accessibilityLabel=""
           style={square}
           onError={() => setFailedKey(key)}
         />

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { useAnnouncement } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { FixedBar, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { clearNotice, useNextNotice } from '@/lib/push/notices';
 
@@ -26,9 +26,9 @@ export function NoticeBar(): ReactElement | null {
     <View aria-live="polite" className="flex-row items-center bg-tint pr-2">
       <Touchable className="flex-1 flex-row items-center gap-3 py-2 pl-4" onPress={open}>
         <Icon shape={notice.kind === 'reply' ? MessageCircle : Award} tone="accent" />
-        <Text variant="label" numberOfLines={2}>
-          {notice.body}
-        </Text>
+        <FixedBar value>
+          <Text variant="label">{notice.body}</Text>
+        </FixedBar>
       </Touchable>
       <IconButton label="Dismiss notice" icon={X} onPress={() => clearNotice(notice)} />
     </View>

@@ -19,6 +19,7 @@ import { Button } from '@/components/ui/Button';
 import { ChooseMany, ChooseOne } from '@/components/ui/Choice';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Sheet, SheetSection } from '@/components/ui/Sheet';
+import { FixedBar } from '@/components/ui/Text';
 import { useLibraryQuery } from '@/stores/library';
 import type { Shelf } from './shelves';
 
@@ -53,9 +54,11 @@ export function FilterSheet({ shelf, ranking, onClose }: FilterSheetProps): Reac
     })),
   ];
   const footer = (
-    <View className="flex-row flex-wrap gap-2">
-      <Button label="Reset" variant="outline" onPress={() => setFilters(NO_FILTERS)} />
-      <Button label={`Show ${countOf(countWith({}), shelf.noun)}`} className="grow" onPress={onClose} />
+    <View className="flex-row gap-2">
+      <FixedBar value>
+        <Button label="Reset" variant="outline" onPress={() => setFilters(NO_FILTERS)} />
+        <Button label={`Show ${countOf(countWith({}), shelf.noun)}`} className="flex-1" onPress={onClose} />
+      </FixedBar>
     </View>
   );
 

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { FixedBar } from '@/components/ui/Text';
 import { useColors } from '@/lib/theme';
 import { useLibraryQuery } from '@/stores/library';
 
@@ -18,7 +19,7 @@ export function SearchRow({ onOpenFilters }: { onOpenFilters: () => void }): Rea
   const active = activeFilterCount(filters);
   return (
     <View className="flex-row flex-wrap gap-2 px-4 pt-3">
-      <View className="shrink grow basis-[9rem] justify-center">
+      <View className="shrink grow basis-32 justify-center">
         <TextInput
           role="searchbox"
           aria-label="Search exercises and routines"
@@ -45,14 +46,16 @@ export function SearchRow({ onOpenFilters }: { onOpenFilters: () => void }): Rea
           />
         )}
       </View>
-      <Button
-        label={active > 0 ? `Filters (${active})` : 'Filters'}
-        icon={ListFilter}
-        size="small"
-        variant={active > 0 ? 'filled' : 'outline'}
-        className="px-3"
-        onPress={onOpenFilters}
-      />
+      <FixedBar value>
+        <Button
+          label={active > 0 ? `Filters (${active})` : 'Filters'}
+          icon={ListFilter}
+          size="small"
+          variant={active > 0 ? 'filled' : 'outline'}
+          className="px-3"
+          onPress={onOpenFilters}
+        />
+      </FixedBar>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Scene } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { FixedBar, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { classes } from '@/lib/theme';
 
@@ -29,9 +29,11 @@ export function TopTabPages({ pages }: TopTabPagesProps): ReactElement {
             )}
             onPress={() => navigation.navigate(name)}
           >
-            <Text variant="strong" tone={active ? 'accent' : 'muted'}>
-              {label}
-            </Text>
+            <FixedBar value>
+              <Text variant="strong" tone={active ? 'accent' : 'muted'}>
+                {label}
+              </Text>
+            </FixedBar>
           </Touchable>
         );
       })}

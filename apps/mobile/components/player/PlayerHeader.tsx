@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/Screen';
-import { Heading, Text } from '@/components/ui/Text';
+import { FixedBar, Heading, Text } from '@/components/ui/Text';
 import { usePlayer } from '@/stores/player';
 
 /** With more exercises than this, their segments would be too thin to see. */
@@ -19,18 +19,20 @@ export function PlayerHeader({ plan }: { plan: WorkoutPlan }): ReactElement {
     <View>
       <View className="flex-row items-center gap-2 py-1 pl-1 pr-4">
         <IconButton label="Pause and go back" icon={ChevronDown} onPress={goBack} />
-        <Heading level={1} variant="label" numberOfLines={1} className="flex-1">
-          {plan.title}
-        </Heading>
-        <Text
-          role="timer"
-          aria-label={`${spokenDuration(secondsLeft)} left in the workout`}
-          tone="muted"
-          maxFontSizeMultiplier={1.3}
-          className="shrink-0 text-[16px] leading-[22px]"
-        >
-          {formatClock(secondsLeft)} left
-        </Text>
+        <FixedBar value>
+          <Heading level={1} variant="label" className="flex-1">
+            {plan.title}
+          </Heading>
+          <Text
+            role="timer"
+            aria-label={`${spokenDuration(secondsLeft)} left in the workout`}
+            tone="muted"
+            variant="label"
+            className="shrink-0 font-regular"
+          >
+            {formatClock(secondsLeft)} left
+          </Text>
+        </FixedBar>
       </View>
       <View aria-hidden className="flex-row px-4" style={{ gap: exercises.length > MOST_SEGMENTS ? 0 : 4 }}>
         {exercises.map(({ index, startMs, endMs }) => (

@@ -7,7 +7,7 @@ import { factLine } from '@/components/catalogue/facts';
 import { Button } from '@/components/ui/Button';
 import { RequestError } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { SummaryButton } from '@/components/ui/SummaryButton';
 import { useSaveProfile } from '@/lib/account/profile';
 import type { Ranked } from '@/lib/catalogue/use-ranking';
 import { classes } from '@/lib/theme';
@@ -45,8 +45,8 @@ export function SituationBar({
         changes ? 'border-accent bg-tint' : 'border-transparent bg-fill',
       )}
     >
-      <Touchable
-        aria-label={`${sentence}${changes ? ' Just for today.' : ''} Change`}
+      <SummaryButton
+        sentence={`${sentence}${changes ? ' Just for today.' : ''} Change`}
         className="py-2"
         onPress={() => setSheetOpen(true)}
       >
@@ -59,7 +59,7 @@ export function SituationBar({
           </Text>
         </View>
         <Text variant="strong">{factLine(parts)}</Text>
-      </Touchable>
+      </SummaryButton>
       {offers.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5 pb-3">
           {offers.map(({ label, changes: next }) => (

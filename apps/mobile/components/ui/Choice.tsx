@@ -35,14 +35,16 @@ function ChoiceRow({ option, chosen, ...props }: ChoiceProps): ReactElement {
         chosen ? 'border-accent bg-tint' : 'border-line bg-card',
       )}
     >
-      {option.icon && <Icon shape={option.icon} tone={chosen ? 'accent' : 'muted'} />}
-      <View className="flex-1">
-        <Text variant="strong">{option.label}</Text>
-        {option.hint && (
-          <Text variant="detail" tone="muted">
-            {option.hint}
-          </Text>
-        )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        {option.icon && <Icon shape={option.icon} tone={chosen ? 'accent' : 'muted'} />}
+        <View className="shrink grow basis-[7rem]">
+          <Text variant="strong">{option.label}</Text>
+          {option.hint && (
+            <Text variant="detail" tone="muted">
+              {option.hint}
+            </Text>
+          )}
+        </View>
       </View>
       <View
         className={classes(

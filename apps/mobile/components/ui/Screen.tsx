@@ -4,7 +4,7 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Heading } from './Text';
+import { FixedBar, Heading } from './Text';
 
 /** True under the tab bar, which itself keeps clear of the home bar and leaves nothing to go back to. */
 export const InsideTabs = createContext(false);
@@ -49,15 +49,17 @@ export function Screen({
   return (
     <Scene role="main" style={{ paddingBottom: insideTabs ? 0 : bottom }}>
       {title && (
-        <View className="min-h-[60px] flex-row flex-wrap items-center justify-between border-b border-line px-2 py-1">
-          <View className="max-w-full flex-row items-center">
-            {showBack && <IconButton label="Back" icon={ArrowLeft} onPress={() => onBack()} />}
-            <Heading level={1} tone={insideTabs ? 'accent' : 'ink'} className="px-2">
-              {title}
-            </Heading>
+        <FixedBar value>
+          <View className="min-h-[60px] flex-row flex-wrap content-center items-center justify-between border-b border-line px-2 py-1">
+            <View className="max-w-full flex-row items-center">
+              {showBack && <IconButton label="Back" icon={ArrowLeft} onPress={() => onBack()} />}
+              <Heading level={1} tone={insideTabs ? 'accent' : 'ink'} className="px-2">
+                {title}
+              </Heading>
+            </View>
+            {action}
           </View>
-          {action}
-        </View>
+        </FixedBar>
       )}
       {scroll ? (
         <ScrollView

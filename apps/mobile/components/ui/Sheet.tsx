@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Heading } from './Text';
+import { FixedBar, Heading } from './Text';
 
 interface SheetProps {
   title: string;
@@ -25,28 +25,33 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       animationType={animation}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 bg-scrim" style={{ paddingTop: top }}>
-          <Pressable aria-hidden tabIndex={-1} className="min-h-8 grow" onPress={onClose} />
-          <View
-            className="w-full max-w-[640px] shrink self-center rounded-t-xl border-t border-line bg-card"
-            style={{ paddingBottom: bottom }}
-          >
-            <View className="flex-row items-center justify-between pl-4 pr-2 pt-2">
-              <Heading>{title}</Heading>
-              <IconButton label="Close" icon={X} onPress={onClose} />
-            </View>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 px-4 pb-4 pt-2"
+      {/* A sheet may be opened from a bar, but is not part of it. */}
+      <FixedBar value={false}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View className="flex-1 bg-scrim" style={{ paddingTop: top }}>
+            <Pressable aria-hidden tabIndex={-1} className="min-h-8 grow" onPress={onClose} />
+            <View
+              className="w-full max-w-[640px] shrink self-center rounded-t-xl border-t border-line bg-card"
+              style={{ paddingBottom: bottom }}
             >
-              {children}
-            </ScrollView>
-            {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+              <View className="flex-row items-center justify-between pl-4 pr-2 pt-2">
+                <FixedBar value>
+                  <Heading>{title}</Heading>
+                </FixedBar>
+                <IconButton label="Close" icon={X} onPress={onClose} />
+              </View>
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-4 px-4 pb-4 pt-2"
+              >
+                {children}
+              </ScrollView>
+              {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </FixedBar>
     </Modal>
   );
 }

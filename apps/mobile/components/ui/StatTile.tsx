@@ -18,7 +18,7 @@ export function StatTile({ icon, label, value }: StatTileProps): ReactElement {
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className="min-w-[45%] max-w-full grow gap-0 p-3"
+      className="min-w-[45%] max-w-full grow basis-[8rem] gap-0 p-3"
     >
       <View className="flex-row items-center gap-2">
         <Icon shape={icon} tone="accent" size={22} />

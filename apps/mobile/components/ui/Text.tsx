@@ -1,6 +1,6 @@
 import type { ColorRole } from '@veteran-fitness/core/palette';
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ComponentProps, ReactElement } from 'react';
+import { createContext, use, type ComponentProps, type ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import { classes } from '@/lib/theme';
 
@@ -36,8 +36,29 @@ const look = cva('shrink', {
 
 export type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof look>;
 
+/**
+ * Marks a bar that never scrolls away. Its text grows less than the rest, as in the system's own bars:
+ * at 200% they would otherwise leave no room for what is between them.
+ */
+export const FixedBar = createContext(false);
+
+const BAR_GROWTH = 1.3;
+const BAR_SIZES: Partial<Record<NonNullable<TextProps['variant']>, string>> = {
+  heading: 'web:text-[length:min(1.375rem,29px)] web:leading-tight',
+  strong: 'web:text-[length:min(1.125rem,23px)] web:leading-snug',
+  label: 'web:text-[length:min(1rem,21px)] web:leading-snug',
+  caption: 'web:text-[length:min(0.875rem,18px)] web:leading-snug',
+};
+
 export function Text({ variant, tone, className, ...props }: TextProps): ReactElement {
-  return <NativeText className={classes(look({ variant, tone }), className)} {...props} />;
+  const inBar = use(FixedBar);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={inBar ? BAR_GROWTH : undefined}
+      className={classes(look({ variant, tone }), inBar && variant && BAR_SIZES[variant], className)}
+      {...props}
+    />
+  );
 }
 
 /** A section's heading. Level 1 is the screen's own title. */
