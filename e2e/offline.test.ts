@@ -84,6 +84,9 @@ test('after a cold start offline, weeks later, the app works from its cache and 
   await expect(tile(page, 'Current streak: 0 days')).toBeVisible();
   await expect(tile(page, 'This week: 0 min')).toBeVisible();
   await expect(page.getByTestId('routine-card').first()).toBeVisible();
+  await tab(page, 'Library').click();
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('seated march');
+  await expect(button(page, /^Seated March/).first()).toBeVisible();
   await tab(page, 'Progress').click();
   await expect(tile(page, 'Total minutes: 20')).toBeVisible();
   await expect(button(page, /workout completed$/)).toHaveCount(2);

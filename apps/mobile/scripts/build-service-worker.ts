@@ -2,7 +2,7 @@ import { generateSW } from 'workbox-build';
 import { MEDIA_CACHE } from '../lib/media/browser-cache-name';
 
 // The functions below are copied into the worker as text, so they can use nothing from this file.
-const { warnings } = await generateSW({
+void generateSW({
   swDest: 'dist/sw.js',
   globDirectory: 'dist',
   globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
@@ -45,5 +45,6 @@ const { warnings } = await generateSW({
       },
     },
   ],
+}).then(({ warnings }) => {
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
 });
-if (warnings.length > 0) throw new Error(warnings.join('\n'));
