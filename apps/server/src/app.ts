@@ -26,6 +26,8 @@ export async function buildApp(platform: Platform, features = FEATURES): Promise
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.mode === 'production' && settings.TRUSTED_PROXIES,
     frameworkErrors: handleError,
+    // A request that is already on its way when a stop begins is still served.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

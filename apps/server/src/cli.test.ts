@@ -66,6 +66,7 @@ describe('local mode', { timeout: 120_000 }, () => {
       [['start'], {}, 'Usage:'],
       [['serve'], {}, 'DATABASE_URL must be set in production.\nSMTP_URL must be set in production.'],
       [['staff', 'pat@example.test', 'admin'], {}, 'ROLE must be one of member, curator, moderator.'],
+      [[], { DATA_DIR: import.meta.filename }, `DATA_DIR (${import.meta.filename}) can't be made`],
       [[], { PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],
     ])('%j with %j says what is wrong', async (args, env, message) => {
       expect(await refusalOf({ args, env })).toContain(message);

@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { forgetExpiredCodes, STAND_IN_CODE } from '../features/auth/codes';
@@ -9,7 +10,8 @@ import { readSettings, requireSettings, type Mode, type Settings } from '../plat
 import { LOCAL_STAFF, seed } from '../seed';
 
 const TIDY_EVERY_MS = 10 * 60_000;
-const STOP_GRACE_MS = 10_000;
+// A browser holds connections open, and no one should wait long for Ctrl-C.
+const STOP_GRACE_MS = { local: 3000, lan: 3000, production: 10_000 };
 
 async function listen(app: FastifyInstance, { mode, HOST, PORT }: Settings): Promise<number> {
   const host = { local: '127.0.0.1', lan: '0.0.0.0', production: HOST }[mode];
@@ -52,6 +54,12 @@ function stopRequested(): Promise<void> {
   );
 }
 
+async function drain(app: FastifyInstance, mode: Mode): Promise<void> {
+  // Node would keep a connection alive after its last reply.
+  setInterval(() => app.server.closeIdleConnections(), 100);
+  await Promise.race([app.close(), sleep(STOP_GRACE_MS[mode])]);
+}
+
 /** Runs the server until a signal, then finishes the requests under way and closes the database. */
 export async function serve(mode: Mode): Promise<void> {
   const settings = readSettings(mode, process.env);
@@ -72,7 +80,7 @@ export async function serve(mode: Mode): Promise<void> {
 
     await stop;
     platform.log.info('Stopping');
-    await Promise.race([app.close(), new Promise((resolve) => setTimeout(resolve, STOP_GRACE_MS))]);
+    await drain(app, mode);
   } finally {
     await platform.close();
   }

@@ -16,7 +16,9 @@ function isRunning(pid: number): boolean {
 
 /** Two processes on one embedded database would silently lose writes. Resolves to the release function. */
 export async function lockDirectory(directory: string): Promise<() => Promise<void>> {
-  await mkdir(directory, { recursive: true, mode: 0o700 });
+  await mkdir(directory, { recursive: true, mode: 0o700 }).catch((error) => {
+    throw new StartError(`DATA_DIR (${directory}) can't be made: ${error.code}`);
+  });
   const lockfilePath = join(directory, 'lock');
   const pidFile = join(directory, 'pid');
   const inUse = new StartError(
