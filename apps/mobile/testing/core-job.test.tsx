@@ -37,8 +37,8 @@ test('a new member signs in, finds a routine that fits, finishes it and sees it 
   await see('Why this fits you');
   await press('button', 'Start');
   await see('Pause');
-  const realNow = performance.now.bind(performance);
-  jest.spyOn(performance, 'now').mockImplementation(() => realNow() + 7 * 60_000);
+  // React Native's preset makes this a mock of Date.now.
+  jest.mocked(performance.now).mockImplementation(() => Date.now() + 7 * 60_000);
   await see('Workout complete');
 
   await press('button', 'Save');

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useAnnouncement } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { FixedBar, Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/stores/connection';
 import { useWaitingSessionCount } from '@/stores/queue';
 
-/** Pushes the screen down, so that it covers nothing. It is on every screen, so its text grows only a little. */
+/** Pushes the screen down, so that it covers nothing. */
 export function OfflineStrip(): ReactElement | null {
   const offline = useIsOffline();
   const waiting = useWaitingSessionCount();
@@ -19,14 +19,11 @@ export function OfflineStrip(): ReactElement | null {
   return (
     <View role="alert" className="flex-row items-center justify-center gap-2 bg-offline px-4 py-1.5">
       <Icon shape={WifiOff} tone="on-offline" size={18} />
-      <Text
-        variant="label"
-        tone="on-offline"
-        maxFontSizeMultiplier={1.4}
-        className="web:text-[length:min(1rem,22px)] web:leading-[1.375]"
-      >
-        {message}
-      </Text>
+      <FixedBar value>
+        <Text variant="label" tone="on-offline">
+          {message}
+        </Text>
+      </FixedBar>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { FixedBar, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePlayer } from '@/stores/player';
 
@@ -22,12 +22,14 @@ export function WorkoutBar(): ReactElement | null {
     >
       <Icon shape={CirclePause} tone="on-accent" size={28} />
       <View className="flex-1">
-        <Text variant="label" tone="on-accent">
-          Resume
-        </Text>
-        <Text variant="caption" tone="on-accent" numberOfLines={1}>
-          {place} · {title}
-        </Text>
+        <FixedBar value>
+          <Text variant="label" tone="on-accent">
+            Resume
+          </Text>
+          <Text variant="caption" tone="on-accent">
+            {place} · {title}
+          </Text>
+        </FixedBar>
       </View>
       <Icon shape={ChevronRight} tone="on-accent" />
     </Touchable>
