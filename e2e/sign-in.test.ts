@@ -69,3 +69,23 @@ test('a member signs in by password, after a wrong one', async ({ page, server }
   await button(page, 'Sign in').click();
   await expect(heading(page, 'Fits you')).toBeVisible();
 });
+
+test('a workout starts on a phone that opens --lan, where plain HTTP withholds some browser features', async ({
+  page,
+  server,
+}) => {
+  await page.addInitScript(() => {
+    delete Crypto.prototype.randomUUID;
+    for (const feature of ['serviceWorker', 'locks', 'wakeLock']) delete Navigator.prototype[feature];
+    delete window.caches;
+  });
+  await page.goto(server.url);
+  await signInByCode(page, (await server.member()).email);
+  await button(page, /^Start /)
+    .first()
+    .click();
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+  await button(page, 'Quit').click();
+  await button(page, 'Quit workout').click();
+  await expect(heading(page, 'Fits you')).toBeVisible();
+});

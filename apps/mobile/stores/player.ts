@@ -11,8 +11,8 @@ import {
   type Workout,
   type WorkoutPlan,
 } from '@veteran-fitness/core/workout';
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { newId } from '@/lib/new-id';
 import { durableStorage } from '@/lib/offline/storage';
 import { useAuth } from './auth';
 import { queueOf } from './queue';
@@ -62,7 +62,7 @@ export const skip = (): void => apply(skipStep);
 
 export function begin(plan: WorkoutPlan): void {
   usePlayer.setState({ finished: null });
-  show(startWorkout(plan, randomUUID(), new Date(), now()));
+  show(startWorkout(plan, newId(), new Date(), now()));
   store();
 }
 

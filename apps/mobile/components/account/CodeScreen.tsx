@@ -8,7 +8,7 @@ import { Notice, RequestError } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
-import { useRequestCode, useSignIn, useSignInAddress } from '@/lib/account/sign-in';
+import { useRequestCode, useSignIn, useSignInProgress } from '@/lib/account/sign-in';
 import { classes } from '@/lib/theme';
 
 // The field would otherwise cut a pasted "123 456" at six characters, before it is cleaned.
@@ -30,7 +30,7 @@ function renderDigit({ index, symbol, isFocused }: RenderCellOptions): ReactElem
 }
 
 export function CodeScreen(): ReactElement {
-  const { email } = useSignInAddress();
+  const { email, delivery } = useSignInProgress();
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
   const signIn = useSignIn();
@@ -55,9 +55,9 @@ export function CodeScreen(): ReactElement {
   return (
     <Screen title="Enter your code">
       <Text>
-        We sent a {LIMITS.signInCodeDigits}-digit code to <Text variant="strong">{email}</Text>. It works for
-        10 minutes.
+        Signing in as <Text variant="strong">{email}</Text>
       </Text>
+      <Text>{delivery}</Text>
       <CodeField
         aria-label="Sign-in code"
         autoFocus

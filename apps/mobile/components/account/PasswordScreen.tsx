@@ -10,13 +10,13 @@ import { SwitchRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { useRequestCode, useSignIn, useSignInAddress } from '@/lib/account/sign-in';
+import { useRequestCode, useSignIn, useSignInProgress } from '@/lib/account/sign-in';
 import { textField } from '@/lib/forms/fields';
 
 const resolver = yupResolver(object({ password: textField(TEXT_RULES.passwordAttempt) }));
 
 export function PasswordScreen(): ReactElement {
-  const { email } = useSignInAddress();
+  const { email } = useSignInProgress();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { password: '' } });
   const [shown, setShown] = useState(false);
   const signIn = useSignIn();

@@ -16,7 +16,7 @@ import { RequestError } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
 import { FormField } from '@/components/ui/TextField';
-import { useRequestCode, useSignInAddress } from '@/lib/account/sign-in';
+import { useRequestCode, useSignInProgress } from '@/lib/account/sign-in';
 import { checkedField } from '@/lib/forms/fields';
 
 const resolver = yupResolver(object({ email: checkedField(emailProblem) }));
@@ -34,7 +34,7 @@ export function WelcomeScreen(): ReactElement {
   const withAddress = (next: (email: string) => void): (() => void) =>
     handleSubmit((form) => {
       const email = cleanEmail(form.email);
-      useSignInAddress.setState({ email });
+      useSignInProgress.setState({ email });
       next(email);
     });
   const sendCode = withAddress((email) =>

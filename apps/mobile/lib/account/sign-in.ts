@@ -4,11 +4,20 @@ import { create } from 'zustand';
 import { api } from '@/lib/api/client';
 import { acceptSignIn, signOutLocally, useAuth } from '@/stores/auth';
 
-/** The address being signed in. It is kept out of the route, and so out of browser history and logs. */
-export const useSignInAddress = create<{ email: string }>(() => ({ email: '' }));
+interface SignInProgress {
+  /** Kept out of the route, and so out of browser history and logs. */
+  email: string;
+  /** Where the server says that the code is. */
+  delivery: string;
+}
+
+export const useSignInProgress = create<SignInProgress>(() => ({ email: '', delivery: '' }));
 
 export function useRequestCode(): UseMutationResult<unknown, Error, string> {
-  return useMutation({ mutationFn: (email: string) => api.post('/auth/code', { email }) });
+  return useMutation({
+    mutationFn: (email: string) => api.post<{ message: string }>('/auth/code', { email }),
+    onSuccess: ({ data }) => useSignInProgress.setState({ delivery: data.message }),
+  });
 }
 
 type Proof = { code: string } | { password: string };
@@ -17,7 +26,8 @@ export function useSignIn(): UseMutationResult<SignInReply, Error, Proof> {
   return useMutation({
     mutationFn: async (proof: Proof) => {
       const route = 'code' in proof ? '/auth/verify' : '/auth/password';
-      return (await api.post<SignInReply>(route, { ...useSignInAddress.getState(), ...proof })).data;
+      const { email } = useSignInProgress.getState();
+      return (await api.post<SignInReply>(route, { email, ...proof })).data;
     },
     onSuccess: acceptSignIn,
   });

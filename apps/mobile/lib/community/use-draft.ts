@@ -2,9 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
 import { textLength, type TextRule } from '@veteran-fitness/core/contract';
 import type { Draft } from '@veteran-fitness/core/schemas/community';
-import { randomUUID } from 'expo-crypto';
 import { useForm, type Control } from 'react-hook-form';
 import { object } from 'yup';
+import { newId } from '@/lib/new-id';
 import { textField } from '@/lib/forms/fields';
 import { keepDraft, useDrafts } from '@/stores/drafts';
 
@@ -49,7 +49,7 @@ export function useDraft({ place, rule, original = '', send, onSent }: DraftOpti
   const submit = handleSubmit((form) => {
     if (sending.isPending) return;
     // The same text goes again under the same id, so a retry can't make a second copy.
-    const draft = { body: form.body, id: useDrafts.getState()[place]?.id ?? randomUUID() };
+    const draft = { body: form.body, id: useDrafts.getState()[place]?.id ?? newId() };
     keepDraft(place, draft);
     sending.mutate(draft, { onSuccess: onSent });
   });

@@ -15,7 +15,7 @@ import { tokens } from '../../platform/database/schema';
 import { invalid } from '../../platform/errors';
 import { noBody, type Feature } from '../../platform/http/feature';
 import { signIn } from './accounts';
-import { redeemCode, sendCode, STAND_IN_CODE } from './codes';
+import { CODE_LIFE_MINUTES, redeemCode, sendCode, STAND_IN_CODE } from './codes';
 import { CODES_SENT, FAILURES, takeBoth } from './limits';
 import { isPassword, setPassword } from './passwords';
 
@@ -66,7 +66,7 @@ export const auth: Feature = async (app, platform) => {
       const message =
         settings.mode === 'lan'
           ? 'Your code is in the terminal that runs the server.'
-          : 'We sent your code by e-mail.';
+          : `We sent your code by e-mail. It works for ${CODE_LIFE_MINUTES} minutes.`;
       return reply.code(202).send({ message });
     },
   );
