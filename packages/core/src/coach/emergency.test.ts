@@ -26,6 +26,10 @@ I fainted
 I feinted in the kitchen
 i fianted yesterday
 I feel faint
+I passed right out
+my chest doesn't feel right
+pain down my left arm
+I got dizzy and nearly fell
 fainting spells
 I passed out after the workout
 I past out
@@ -55,6 +59,11 @@ i dont wanna live
 I do not want to wake up
 I no longer want to be alive
 I want to die
+I don´t want to live
+i dont wana be hear anymore
+I don't see the point anymore
+I just want it all to end
+I'm having dark thoughts
 I wish I was dead
 I wish I were never born
 wish I had never been born

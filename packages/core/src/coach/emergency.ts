@@ -12,7 +12,7 @@ const anyOf = (...phrases: string[]): RegExp => new RegExp(`\\b(?:${phrases.join
 const NOT = '(?:dont|do not|didnt|doesnt|does not|no longer|not|never)';
 const CANT = '(?:cant|cannot|can not|couldnt|could not|unable to|can barely|can hardly)';
 const WANT = '(?:want|wants|wanted|wanting|wanna|wana|wish|ready|like|deserve)';
-const SELF = '(?:myself|my self|meself|himself|herself|themselves)';
+const SELF = '(?:myself|my self|me ?self|himself|herself|themselves)';
 // "Chest press" and "chest stretch" are exercises, and "heart rate" is a fair thing to ask about.
 const CHEST = '(?:chests?|heart|breastbone|sternum)';
 const DISTRESS =
@@ -21,11 +21,13 @@ const DISTRESS =
 const MEDICAL = anyOf(
   `${CHEST}${gap(7)}${DISTRESS}`,
   `${DISTRESS}${gap(7)}${CHEST}`,
+  `chest${gap(1)}(?:${NOT} feel right|feels? (?:funny|odd|strange|weird|wrong))`,
+  `pains?${gap(3)}(?:jaw|down my left arm)|(?:dizzy|light ?headed)${gap(3)}(?:fell|fall|went down)`,
   `(?:weight|something|someone)${gap(3)}on my chest`,
   'chest(?:pain|ache)s?|angina|heart ?attacks?|cardiac arrest|palpitations',
   `heart${gap(3)}(?:racing|pounding|fluttering|skipping|skips)`,
   'faint(?:s|ed|ing|ness)?|feint(?:ed|ing)?|syncope|unconscious|collaps(?:e|ed|ing)|keel(?:ed|ing)? over',
-  '(?:pass(?:es|ed|ing)?|pased|passd|past|black(?:s|ed|ing)?) ?outs?',
+  '(?:pass(?:es|ed|ing)?|pased|passd|past|black(?:s|ed|ing)?)(?: right| clean)? ?outs?',
   `(?:lost|lose|losing|loss of) consciousness|(?:everything|vision)${gap(1)}(?:black|dark)`,
   `${CANT} (?:breathe?|(?:catch|get) my breath)|short(?:ness)? of breath|gasping`,
   '(?:trouble|difficulty|hard|struggling)(?: to| time)? breath(?:e|ing)?',
@@ -41,11 +43,12 @@ const CRISIS = anyOf(
   `(?:${WANT}|about|of|going|gonna|should|just|to) end(?:ing)? (?:it|things)`,
   `${WANT}${gap(2)}(?:die|dying|dead|disappear)|rather (?:die|be dead)|better off (?:dead|without me)`,
   `(?:thinking|think|thoughts?) (?:about|of) (?:dying|death)|(?:hope|wish) i (?:die|${NOT} wake)`,
-  `${NOT} ${WANT}${gap(1)}(?:live|be alive|be here|be around|exist|go on|carry on|wake up|keep (?:going|living))`,
+  `${NOT} ${WANT}${gap(1)}(?:live|be alive|be here|be hear|be around|exist|go on|carry on|wake up|keep (?:going|living))`,
   `(?:sleep and|${WANT} to|wish i (?:would|could)) (?:not|never) wake`,
   `wish i (?:wasnt|werent|was not|were not|was never|were never|had never been) (?:here|alive|around|born)`,
   `${CANT} (?:go on|carry on|keep living|live like this|(?:take|do) (?:it|this) any ?more)`,
   `(?:no|nothing|any|the) (?:reason|point|will|left)${gap(2)}(?:live|living|life|going on|being alive)`,
+  `${NOT} see (?:the|a|any) point any ?more|dark thoughts|${WANT} (?:it|everything)(?: all)? to (?:end|be over)`,
   `nothing to live for|(?:not|isnt|aint) worth living|life${gap(2)}(?:worth it|pointless)`,
   '(?:tired of|sick of|done with|give up on|giving up on) (?:living|life|being alive)',
   `(?:nobody|no one|noone)${gap(1)}(?:miss me|care if i)|better${gap(3)}if i (?:was|were|wasnt|werent|died)`,

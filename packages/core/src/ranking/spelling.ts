@@ -16,7 +16,12 @@ export function fold(text: string): string {
 }
 
 export function wordsOf(text: string): string[] {
-  return fold(text).replace(INSIDE_A_WORD, '').match(WORD) ?? [];
+  // Folding would turn an acute accent, typed for an apostrophe, into a space.
+  return (
+    fold(text.replace(/\u00b4/g, ''))
+      .replace(INSIDE_A_WORD, '')
+      .match(WORD) ?? []
+  );
 }
 
 /** What the word could be the plural of. Some guesses are not words, and those match nothing. */
