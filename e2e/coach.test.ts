@@ -20,6 +20,7 @@ const [, modelIsLoading] = FAILURES[0]!;
 
 /** An operator's server, with a model and help numbers of its own. */
 const test = base.extend<{ model: MockModel; modelServer: TestServer }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   model: async ({}, use) => {
     const model = await startMockModel();
     await use(model);

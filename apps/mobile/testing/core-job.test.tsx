@@ -1,11 +1,5 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-
-const PATIENCE = { timeout: 30_000 };
-const press = async (role, name) =>
-  fireEvent.press((await screen.findAllByRole(role, { name }, PATIENCE))[0]);
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
-const see = async (text) => expect(await screen.findByText(text, {}, PATIENCE)).toBeOnTheScreen();
+import { renderRouter, screen } from 'expo-router/testing-library';
+import { PATIENCE, press, see, type } from './actions';
 
 test('a new member signs in, finds a routine that fits, finishes it and sees it counted', async () => {
   renderRouter('./app');
