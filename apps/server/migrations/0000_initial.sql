@@ -1,3 +1,4 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -242,6 +243,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN 
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_routine_id_routines_id_fk" FOREIGN KEY ("routine_id") REFERENCES "public"."routines"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_exercise_id_exercises_id_fk" FOREIGN KEY ("exercise_id") REFERENCES "public"."exercises"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_created_at_id_index" ON "profiles" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "profiles_suspended" ON "profiles" USING btree ("created_at","id") WHERE suspended;--> statement-breakpoint
+CREATE INDEX "profiles_display_name_index" ON "profiles" USING gin ("display_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "exercises_video_key_index" ON "exercises" USING btree ("video_key");--> statement-breakpoint
 CREATE INDEX "exercises_thumbnail_key_index" ON "exercises" USING btree ("thumbnail_key");--> statement-breakpoint
@@ -249,16 +252,22 @@ CREATE INDEX "routine_items_exercise_id_index" ON "routine_items" USING btree ("
 CREATE INDEX "routines_owner_id_created_at_id_index" ON "routines" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "coach_messages_user_id_created_at_id_index" ON "coach_messages" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "chat_messages_created_at_id_index" ON "chat_messages" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "chat_messages_hidden" ON "chat_messages" USING btree ("created_at","id") WHERE hidden;--> statement-breakpoint
 CREATE INDEX "chat_messages_author_id_index" ON "chat_messages" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_body_index" ON "chat_messages" USING gin ("body" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_created_at_id_index" ON "comments" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_hidden" ON "comments" USING btree ("created_at","id") WHERE hidden;--> statement-breakpoint
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "comments_body_index" ON "comments" USING gin ("body" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_id_index" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_post_id_index" ON "notices" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "notices_comment_id_index" ON "notices" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "posts_created_at_id_index" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_hidden" ON "posts" USING btree ("created_at","id") WHERE hidden;--> statement-breakpoint
 CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_body_index" ON "posts" USING gin ("body" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open_per_reporter" ON "reports" USING btree ("target_id","reporter_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "reports_status_created_at_index" ON "reports" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint

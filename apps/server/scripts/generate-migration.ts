@@ -1,7 +1,7 @@
 // Rewrites the one migration from the schema. Once a release is in use, add migrations with
 // `drizzle-kit generate` instead.
 import { execSync } from 'node:child_process';
-import { appendFileSync, readFileSync, rmSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 const SCHEMA = 'src/platform/database/schema';
 
@@ -12,7 +12,13 @@ execSync(
     stdio: ['ignore', 'ignore', 'inherit'],
   },
 );
-// Drizzle has no way to declare a trigger.
-const generated = 'migrations/0000_initial.sql';
-appendFileSync(generated, `--> statement-breakpoint\n${readFileSync(`${SCHEMA}/triggers.sql`, 'utf8')}`);
-console.log(`Wrote ${generated}`);
+
+// Drizzle has no way to declare an extension or a trigger.
+const migration = 'migrations/0000_initial.sql';
+const parts = [
+  'CREATE EXTENSION IF NOT EXISTS pg_trgm;',
+  readFileSync(migration, 'utf8'),
+  readFileSync(`${SCHEMA}/triggers.sql`, 'utf8'),
+];
+writeFileSync(migration, parts.join('--> statement-breakpoint\n'));
+console.log(`Wrote ${migration}`);

@@ -35,7 +35,7 @@ export async function embeddedTemplate() {
 
 let ownCluster: ReturnType<typeof startPostgresCluster> | undefined;
 
-async function runSql(url: string, statement: string) {
+export async function runSql(url: string, statement: string) {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -11,6 +11,7 @@ import {
   newSession,
   onPostgres,
   POSTGRES_BIN,
+  runSql,
   startServer,
   UNUSED_SMTP_URL,
   type TestDatabase,
@@ -21,6 +22,14 @@ const manual = readFileSync(new URL('../../../../docs/production.md', import.met
 const [backUp, restore] = [...manual.split('## Backup and restore')[1].matchAll(/```sh\n(.*?)```/gs)].map(
   (block) => block[1],
 );
+
+/** One that belongs to an ordinary user, as an operator's does. */
+async function operatorsDatabase(clusterUrl: string) {
+  const env = await ownDatabase('postgres', clusterUrl);
+  const url = Object.assign(new URL(env.DATABASE_URL!), { username: 'fitness' });
+  await runSql(clusterUrl, `ALTER DATABASE ${url.pathname.slice(1)} OWNER TO fitness`);
+  return { ...env, DATABASE_URL: url.href };
+}
 
 async function serveOn(env: TestDatabase['env']) {
   const database = { env, remove: async () => {} };
@@ -47,10 +56,8 @@ if (onPostgres) {
     { timeout: 120_000 },
     async () => {
       const cluster = await ownCluster();
-      const [first, second] = [
-        await ownDatabase('postgres', cluster.url),
-        await ownDatabase('postgres', cluster.url),
-      ];
+      await runSql(cluster.url, 'CREATE USER fitness');
+      const [first, second] = [await operatorsDatabase(cluster.url), await operatorsDatabase(cluster.url)];
       const run = (commands: string, { DATABASE_URL, DATA_DIR }: typeof first) =>
         execFileSync('sh', ['-ec', commands], {
           cwd: first.DATA_DIR,

@@ -6,7 +6,8 @@ import type {
   StaffAction,
   StaffMember,
 } from '@veteran-fitness/core/schemas/staff';
-import { and, eq, getTableColumns, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, getTableColumns, ilike, inArray, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../../platform/database/connection';
 import { keyset } from '../../../platform/database/paging';
 import { accounts, profiles, staffActions } from '../../../platform/database/schema';
@@ -14,8 +15,9 @@ import { withAuthorName, type AuthoredTable } from '../../community/authored';
 
 export type Paging = Parameters<typeof keyset>[1];
 
-// Not LIKE, in which a typed % or _ would be a pattern.
-const holds = (text: SQLWrapper, typed: string): SQL => sql`strpos(lower(${text}), lower(${typed})) > 0`;
+// A typed % or _ is text, not a pattern.
+const holds = (column: PgColumn, typed: string): SQL =>
+  ilike(column, `%${typed.replace(/[\\%_]/g, '\\$&')}%`);
 
 /** Newest first, hidden ones too. */
 export async function listContent(
@@ -24,19 +26,33 @@ export async function listContent(
   query: ContentQuery,
 ): Promise<Page<Authored>> {
   const { q, hidden, author_id } = query;
-  const columns = withAuthorName(table);
   const paging = keyset([table.created_at, table.id], query);
+  const chosen = and(
+    paging.where,
+    hidden === undefined ? undefined : eq(table.hidden, hidden),
+    author_id ? eq(table.author_id, author_id) : undefined,
+  );
+
+  // A page of each kind of match, since with an OR between them no index could serve either.
+  function matching(typed: string): SQL {
+    const pageOfIds = (match: SQL) =>
+      db
+        .select({ id: table.id })
+        .from(table)
+        .where(and(chosen, match))
+        .orderBy(...paging.orderBy)
+        .limit(paging.limit);
+    const authors = db.select({ id: profiles.id }).from(profiles).where(holds(profiles.display_name, typed));
+    return inArray(
+      table.id,
+      pageOfIds(holds(table.body, typed)).unionAll(pageOfIds(inArray(table.author_id, authors))),
+    );
+  }
+
   const rows = await db
-    .select(columns)
+    .select(withAuthorName(table))
     .from(table)
-    .where(
-      and(
-        paging.where,
-        q ? or(holds(table.body, q), holds(columns.author_name, q)) : undefined,
-        hidden === undefined ? undefined : eq(table.hidden, hidden),
-        author_id ? eq(table.author_id, author_id) : undefined,
-      ),
-    )
+    .where(q ? matching(q) : chosen)
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   return paging.page(rows);

@@ -5,8 +5,9 @@ import {
   type Goal,
   type SessionLength,
 } from '@veteran-fitness/core/contract';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, instantNow, primaryId } from './columns';
+import { instant, instantNow, primaryId, searchIndex } from './columns';
 
 export const accounts = pgTable('accounts', {
   id: primaryId(),
@@ -53,7 +54,13 @@ export const profiles = pgTable(
     suspended: boolean().notNull().default(false),
     created_at: instantNow(),
   },
-  (table) => [index().on(table.created_at, table.id)],
+  (table) => [
+    index().on(table.created_at, table.id),
+    index('profiles_suspended')
+      .on(table.created_at, table.id)
+      .where(sql`suspended`),
+    searchIndex(table.display_name),
+  ],
 );
 
 /** A column whose row goes when the member deletes their account. */

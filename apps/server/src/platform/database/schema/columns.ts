@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { customType, uuid } from 'drizzle-orm/pg-core';
+import { customType, index, uuid, type ExtraConfigColumn } from 'drizzle-orm/pg-core';
 import { v7 as timeOrderedId } from 'uuid';
 
 /** An ISO string in and out, so that a row can be sent as it is. Whole milliseconds keep cursors exact. */
@@ -19,3 +19,6 @@ export const instantNow = () =>
   instant()
     .notNull()
     .default(sql`clock_timestamp()`);
+
+/** Serves `ILIKE '%…%'`. */
+export const searchIndex = (column: ExtraConfigColumn) => index().using('gin', column.op('gin_trgm_ops'));

@@ -1,7 +1,17 @@
 import { MILESTONE_TYPES, POST_KINDS } from '@veteran-fitness/core/contract';
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type ExtraConfigColumn,
+} from 'drizzle-orm/pg-core';
 import { memberId } from './accounts';
-import { instant, instantNow, primaryId } from './columns';
+import { instant, instantNow, primaryId, searchIndex } from './columns';
 
 const authored = () => ({
   id: primaryId(),
@@ -10,6 +20,18 @@ const authored = () => ({
   hidden: boolean().notNull().default(false),
   created_at: instantNow(),
 });
+
+const authoredIndexes = (
+  name: string,
+  table: Record<keyof ReturnType<typeof authored>, ExtraConfigColumn>,
+) => [
+  index().on(table.created_at, table.id),
+  index(`${name}_hidden`)
+    .on(table.created_at, table.id)
+    .where(sql`hidden`),
+  index().on(table.author_id),
+  searchIndex(table.body),
+];
 
 export const posts = pgTable(
   'posts',
@@ -23,7 +45,7 @@ export const posts = pgTable(
     comment_count: integer().notNull().default(0),
     edited_at: instant(),
   },
-  (table) => [index().on(table.created_at, table.id), index().on(table.author_id)],
+  (table) => authoredIndexes('posts', table),
 );
 
 const postId = () => uuid().references(() => posts.id, { onDelete: 'cascade' });
@@ -31,11 +53,7 @@ const postId = () => uuid().references(() => posts.id, { onDelete: 'cascade' });
 export const comments = pgTable(
   'comments',
   { ...authored(), post_id: postId().notNull(), edited_at: instant() },
-  (table) => [
-    index().on(table.post_id, table.created_at, table.id),
-    index().on(table.created_at, table.id),
-    index().on(table.author_id),
-  ],
+  (table) => [index().on(table.post_id, table.created_at, table.id), ...authoredIndexes('comments', table)],
 );
 
 export const likes = pgTable(
@@ -44,10 +62,9 @@ export const likes = pgTable(
   (table) => [primaryKey({ columns: [table.post_id, table.user_id] }), index().on(table.user_id)],
 );
 
-export const chatMessages = pgTable('chat_messages', authored(), (table) => [
-  index().on(table.created_at, table.id),
-  index().on(table.author_id),
-]);
+export const chatMessages = pgTable('chat_messages', authored(), (table) =>
+  authoredIndexes('chat_messages', table),
+);
 
 export const notices = pgTable(
   'notices',
