@@ -1,8 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 
-export function FitMeter({ score, outOf }: { score: number; outOf: number }): ReactElement {
+export const FitMeter = memo(function FitMeter({
+  score,
+  outOf,
+}: {
+  score: number;
+  outOf: number;
+}): ReactElement {
   return (
     <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
       <View className="flex-row gap-0.5">
@@ -15,4 +21,4 @@ export function FitMeter({ score, outOf }: { score: number; outOf: number }): Re
       </Text>
     </View>
   );
-}
+});

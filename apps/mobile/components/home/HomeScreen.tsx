@@ -1,7 +1,7 @@
 import { homeRoutines, type HomeNotice, type ResolvedRoutine } from '@veteran-fitness/core/ranking';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RankedList } from '@/components/catalogue/RankedList';
 import { RoutineCard } from '@/components/catalogue/RoutineCard';
@@ -35,7 +35,13 @@ function NothingExact({ notice: { kind, text, nearest } }: { notice: HomeNotice 
   );
 }
 
-function FitsYou({ ranked, refresh }: { ranked: Ranked; refresh: () => Promise<unknown> }): ReactElement {
+const FitsYou = memo(function FitsYou({
+  ranked,
+  refresh,
+}: {
+  ranked: Ranked;
+  refresh: () => Promise<unknown>;
+}): ReactElement {
   const { ranking } = ranked;
   const { at_your_place, elsewhere, notice } = useMemo(() => homeRoutines(ranking), [ranking]);
   const rows = useMemo(
@@ -78,7 +84,7 @@ function FitsYou({ ranked, refresh }: { ranked: Ranked; refresh: () => Promise<u
       }
     />
   );
-}
+});
 
 export function HomeScreen(): ReactElement {
   const { ranked, error, refresh } = useRanking();

@@ -1,7 +1,7 @@
 import { countOf } from '@veteran-fitness/core/contract';
 import Flame from 'lucide-react-native/icons/flame';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RequestError } from '@/components/ui/Notice';
 import { StatTile } from '@/components/ui/StatTile';
@@ -9,7 +9,7 @@ import { useProgress } from '@/lib/progress/useProgress';
 
 const NOT_YET_KNOWN = '…';
 
-export function WeekSoFar(): ReactElement {
+export const WeekSoFar = memo(function WeekSoFar(): ReactElement {
   const { data, error, refetch } = useProgress();
   if (error && !data) return <RequestError error={error} onRetry={refetch} />;
   return (
@@ -22,4 +22,4 @@ export function WeekSoFar(): ReactElement {
       <StatTile icon={Timer} label="This week" value={data ? `${data.week_minutes} min` : NOT_YET_KNOWN} />
     </View>
   );
-}
+});

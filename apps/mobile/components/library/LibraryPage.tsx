@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { countOf } from '@veteran-fitness/core/contract';
-import { activeFilterCount, type ListQuery, type Ranking } from '@veteran-fitness/core/ranking';
+import { activeFilterCount, type Filters, type ListQuery, type Ranking } from '@veteran-fitness/core/ranking';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RankedList } from '@/components/catalogue/RankedList';
 import { SituationBar } from '@/components/situation/SituationBar';
@@ -11,8 +11,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useRanking, type Ranked } from '@/lib/catalogue/use-ranking';
+import { useDeferredWhenHidden } from '@/lib/use-deferred-when-hidden';
 import { clearLibraryQuery, useLibraryQuery } from '@/stores/library';
 import { EXERCISES, ROUTINES, type Shelf } from './shelves';
+
+type Listed = { id: string };
 
 interface NoResultsProps {
   shelf: Shelf;
@@ -46,20 +49,21 @@ function NoResults({ shelf, ranking, query }: NoResultsProps): ReactElement {
   );
 }
 
-interface ResultsProps<Item> {
-  shelf: Shelf<Item>;
+interface ResultsProps {
+  shelf: Shelf<Listed>;
+  q: string;
+  filters: Filters;
   ranked: Ranked;
   refresh: () => Promise<unknown>;
 }
 
-function Results<Item extends { id: string }>({ shelf, ranked, refresh }: ResultsProps<Item>): ReactElement {
+const Results = memo(function Results({ shelf, q, filters, ranked, refresh }: ResultsProps): ReactElement {
   const { ranking } = ranked;
-  const { q, filters } = useLibraryQuery();
   const query = useMemo(() => ({ q, ...filters }), [q, filters]);
   const { items, close_matches } = useMemo(() => shelf.list(ranking, query), [shelf, ranking, query]);
   const narrowed = q.trim() !== '' || activeFilterCount(filters) > 0;
 
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlashListRef<Listed>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [query]);
 
   const found = countOf(items.length, shelf.noun);
@@ -91,12 +95,13 @@ function Results<Item extends { id: string }>({ shelf, ranked, refresh }: Result
       renderItem={({ item }) => shelf.row(item, ranking.situation)}
     />
   );
-}
+});
 
-function LibraryPage<Item extends { id: string }>({ shelf }: { shelf: Shelf<Item> }): ReactElement {
+function LibraryPage({ shelf }: { shelf: Shelf<Listed> }): ReactElement {
+  const { q, filters } = useDeferredWhenHidden(useLibraryQuery());
   const { ranked, error, refresh } = useRanking();
   if (!ranked) return <PendingState error={error} onRetry={refresh} />;
-  return <Results shelf={shelf} ranked={ranked} refresh={refresh} />;
+  return <Results shelf={shelf} q={q} filters={filters} ranked={ranked} refresh={refresh} />;
 }
 
 export function ExercisesPage(): ReactElement {

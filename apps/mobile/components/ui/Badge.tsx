@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/lib/theme';
 import { Icon } from './Icon';
@@ -19,7 +19,7 @@ export interface BadgeProps {
   icon?: LucideIcon;
 }
 
-export function Badge({ label, variant = 'outline', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, variant = 'outline', icon }: BadgeProps): ReactElement {
   const { box, tone } = LOOKS[variant];
   return (
     <View
@@ -34,4 +34,4 @@ export function Badge({ label, variant = 'outline', icon }: BadgeProps): ReactEl
       </Text>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/lib/theme';
 import type { Tone } from './Text';
@@ -11,10 +11,10 @@ interface IconProps {
 }
 
 /** Always decoration: the words beside it, or its control's label, carry the meaning. */
-export function Icon({ shape: Shape, tone = 'ink', size = 24 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ shape: Shape, tone = 'ink', size = 24 }: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Shape color={useColors()[tone]} size={size} />
     </View>
   );
-}
+});

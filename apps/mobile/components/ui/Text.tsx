@@ -1,6 +1,6 @@
 import type { ColorRole } from '@veteran-fitness/core/palette';
 import { cva, type VariantProps } from 'class-variance-authority';
-import { createContext, use, type ComponentProps, type ReactElement } from 'react';
+import { memo, createContext, use, type ComponentProps, type ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import { classes } from '@/lib/theme';
 
@@ -50,7 +50,7 @@ const BAR_SIZES: Partial<Record<NonNullable<TextProps['variant']>, string>> = {
   caption: 'web:text-[length:min(0.875rem,18px)] web:leading-snug',
 };
 
-export function Text({ variant, tone, className, ...props }: TextProps): ReactElement {
+export const Text = memo(function Text({ variant, tone, className, ...props }: TextProps): ReactElement {
   const inBar = use(FixedBar);
   return (
     <NativeText
@@ -59,7 +59,7 @@ export function Text({ variant, tone, className, ...props }: TextProps): ReactEl
       {...props}
     />
   );
-}
+});
 
 /** A section's heading. Level 1 is the screen's own title. */
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }): ReactElement {

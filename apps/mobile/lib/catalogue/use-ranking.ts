@@ -11,6 +11,7 @@ import type { Catalogue } from '@veteran-fitness/core/schemas/catalogue';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useProfile } from '@/lib/account/profile';
+import { useDeferredWhenHidden } from '@/lib/use-deferred-when-hidden';
 import { useToday } from '@/lib/use-today';
 import { useTodayOverride } from '@/stores/today';
 import { useCatalogue } from './catalogue';
@@ -42,7 +43,7 @@ export function useRanking(): RankingState {
   const { data: profile, error: profileError, refetch: refetchProfile } = useProfile();
   const { data: curated, error: catalogueError, refetch: refetchCatalogue } = useCatalogue();
   const { data: personal, refetch: refetchPersonal } = usePersonalRoutines();
-  const override = useTodayOverride((state) => state.override);
+  const override = useDeferredWhenHidden(useTodayOverride((state) => state.override));
   const today = useToday();
 
   const catalogue = useMemo(
