@@ -32,7 +32,7 @@ export default defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: [...TESTS, 'packages/core/src/schemas/**'],
+    ignores: [...TESTS, 'packages/core/src/schemas/**', 'apps/server/src/platform/database/schema/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: ['apps/mobile/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
