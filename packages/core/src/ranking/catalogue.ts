@@ -43,7 +43,7 @@ function compareEntries(a: Entry<Titled>, b: Entry<Titled>): number {
 }
 
 // The filter says the first, and the cards say the second.
-const NO_GEAR_NAMES = ['Bodyweight', equipmentSummary([])];
+const NO_GEAR_NAMES = [EQUIPMENT_LABELS.bodyweight, equipmentSummary([])];
 
 function traitNames(categories: Category[], equipment: Gear[]): string[] {
   const gearNames = equipment.length > 0 ? equipment.map((gear) => EQUIPMENT_LABELS[gear]) : NO_GEAR_NAMES;

@@ -111,7 +111,7 @@ test('an exact match that a filter hides is not replaced by near misses', () => 
 test.each([
   ['morning', 'Morning Start'],
   ['overhead', 'Morning Start'],
-  ['bodyweight', 'Morning Start'],
+  ['bodyweight only', 'Morning Start'],
   ['no equipment', 'Morning Start'],
   ['bands evening row', 'Evening Ease'],
 ])('a routine is found by its title, its exercises and its equipment: %s', (q, title) => {

@@ -50,7 +50,7 @@ function namesOfKinds(exercises: Exercise[]) {
   const gear = needed(exercises).map((item) => GEAR_NAMES[item]);
   return [
     ...exercises.map(({ category }) => category),
-    ...(gear.length > 0 ? gear : ['bodyweight no equipment']),
+    ...(gear.length > 0 ? gear : ['bodyweight only no equipment']),
   ];
 }
 
