@@ -1,8 +1,8 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { renderRouter, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { api } from '@/lib/api/client';
 import { acceptSignIn, markOnboarded } from '@/stores/auth';
-import { press, see, type } from './actions';
+import { PATIENCE, press, see, type } from './actions';
 
 test('a member changes a preference, generates a workout, asks the coach and calls for help', async () => {
   const email = `${crypto.randomUUID()}@example.test`;
@@ -22,7 +22,7 @@ test('a member changes a preference, generates a workout, asks the coach and cal
   await press('radio', /In a chair/);
   await press('button', 'Save');
   await press('tab', 'Home');
-  await see('5 min · In a chair · No equipment');
+  await screen.findByRole('button', { name: /^Ranked for 5 minutes, in a chair/ }, PATIENCE);
 
   await press('button', 'Generate a workout');
   await press('button', 'Generate');
