@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 import { addExercise, storedKey } from '../apps/server/src/features/staff/testing/library';
 import { HAS_FFMPEG, phoneRecording } from '../apps/server/src/features/staff/testing/recordings';
 import { bodyOf, button, expect, heading, openApp, test, type TestServer } from './support';
-import { accessFaults } from './support/access';
 import { readList, titleOf } from './support/lists';
-import { choose, DESKTOP, link, rowWith, signInToStaffArea } from './support/staff';
+import { choose, DESKTOP, link, rowWith, settledFaults, signInToStaffArea } from './support/staff';
 
 test.use(DESKTOP);
 
@@ -43,17 +42,14 @@ test("a new exercise with a phone's video takes its place in a member's Library 
   emptyServer: server,
 }) => {
   test.skip(!HAS_FFMPEG, 'ffmpeg is not installed');
+  test.slow();
   await stockLibrary(server);
-  const member = await server.member({ location: 'chair', goals: ['strength'] });
   const phone = await context.newPage();
   await phone.setViewportSize({ width: 390, height: 844 });
   async function expectLibrary(titles: string[]) {
     await phone.bringToFront();
-    // With no stored copy, the list can only be what the server has now.
-    await phone.goto(`${server.url}/health`);
-    await phone.evaluate(() =>
-      Object.keys(localStorage).forEach((key) => key === 'staff-account' || localStorage.removeItem(key)),
-    );
+    // A new member has no stored copy, so the list can only be what the server has now.
+    const member = await server.member({ location: 'chair', goals: ['strength'] });
     await openApp(phone, member, '/library');
     expect((await readList(phone, 'exercise-row')).map(titleOf)).toEqual(titles);
     await page.bringToFront();
@@ -83,9 +79,13 @@ test("a new exercise with a phone's video takes its place in a member's Library 
   await expect(page.getByRole('progressbar', { name: 'Upload' })).toBeVisible();
   await expect(button(page, 'Use this video')).toBeDisabled({ timeout: 60_000 });
   await page.getByLabel('New upload').evaluate((video: HTMLVideoElement) => video.play());
-  expect(await accessFaults(page)).toEqual([]);
+  await expect(button(page, 'Use this video')).toBeEnabled();
+  expect(await settledFaults(page)).toEqual([]);
+  await page.getByLabel('Caution').fill('Typed during the upload.');
   await button(page, 'Use this video').click();
   await expect(page.getByLabel('Video demonstration')).toBeVisible();
+  await expect(page.getByLabel('Caution')).toHaveValue('Typed during the upload.');
+  await button(page, 'Save').click();
 
   await button(page, 'Publish').click();
   await expect(panel(page, 'Status')).toContainText('Waiting to be vetted');
@@ -102,7 +102,7 @@ test("a new exercise with a phone's video takes its place in a member's Library 
   await expectLibrary(['Seated Curl', 'Armrest Press', 'Seated Twist', 'Wall Push-Up']);
 
   await phone.bringToFront();
-  await phone.getByText('Armrest Press').click();
+  await button(phone, /^Armrest Press:/).click();
   await expect(phone.locator('video')).toHaveJSProperty('videoHeight', 320);
 });
 
@@ -154,6 +154,8 @@ test("an edit outlasts a failed save, and leaves another curator's change alone"
   await button(page, 'Save').click();
   await expect(page.getByText("We couldn't reach the server")).toBeVisible();
   await expect(panel(page, 'Status')).toContainText('Save your changes');
+  page.once('dialog', (question) => question.dismiss());
+  await Promise.all([page.waitForEvent('dialog'), link(page, 'Routines').click()]);
 
   bodyOf(await curator.patch(`/staff/exercises/${curl.id}`, { duration_sec: 30, published: false }));
   await button(page, 'Save').click();

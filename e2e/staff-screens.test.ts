@@ -1,17 +1,20 @@
 import type { Page } from '@playwright/test';
 import { loadStarterLibrary, STARTER_LIBRARY } from '../apps/server/src/features/starter-library/load';
 import { button, expect, heading, test } from './support';
-import { accessFaults } from './support/access';
-import { choose, DESKTOP, link, reportedPost, rowWith, signInToStaffArea } from './support/staff';
+import {
+  choose,
+  DESKTOP,
+  link,
+  reportedPost,
+  rowWith,
+  settledFaults,
+  signInToStaffArea,
+} from './support/staff';
 
 async function audit(page: Page, title: string) {
   await expect(heading(page, title)).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  // Colours are wrong while something fades in.
-  await page.waitForFunction(() =>
-    document.getAnimations().every(({ playState }) => playState !== 'running'),
-  );
-  expect.soft(await accessFaults(page), title).toEqual([]);
+  expect.soft(await settledFaults(page), title).toEqual([]);
 }
 
 for (const colorScheme of ['light', 'dark'] as const) {

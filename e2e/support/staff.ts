@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { bodyOf, button, type Member, type TestServer } from '.';
+import { accessFaults } from './access';
 
 export const DESKTOP = { viewport: { width: 1360, height: 900 } };
 
@@ -19,6 +20,14 @@ export async function choose(page: Page, field: string, option: string) {
   await page.getByRole('combobox', { name: field }).click();
   await page.getByRole('option').filter({ hasText: option }).click();
   await page.getByRole('listbox').waitFor({ state: 'detached' });
+}
+
+/** Colours are wrong while something fades in, so axe waits for that to end. */
+export async function settledFaults(page: Page) {
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ playState }) => playState !== 'running'),
+  );
+  return accessFaults(page);
 }
 
 /** A new member's post, which another member has reported. */

@@ -9,6 +9,7 @@ import { NotFound } from './frame/NotFound';
 import { SECTIONS } from './frame/sections';
 import { SignInPage } from './frame/SignInPage';
 import { THEMES } from './frame/theme';
+import { wording } from './frame/wording';
 
 const queryClient = new QueryClient({
   defaultOptions: {
@@ -31,6 +32,7 @@ export function App(): ReactElement {
       requireAuth
       authProvider={authProvider}
       dataProvider={dataProvider}
+      i18nProvider={wording}
       queryClient={queryClient}
       layout={Layout}
       loginPage={SignInPage}

@@ -55,15 +55,22 @@ function openLibrary({ exercises, routines }: StaffCatalogue): Library {
 
 let held: { etag: string; library: Library } | undefined;
 
-/** The whole library as it is now. It is downloaded again only when it has changed. */
-export async function loadLibrary(): Promise<Library> {
+async function fetchLibrary(): Promise<Library> {
   const known = held;
   const { status, headers, data } = await api.get<StaffCatalogue>('/staff/catalogue', {
     headers: { 'If-None-Match': known?.etag },
+    timeout: 60_000,
     validateStatus: (code) => code === 200 || code === 304,
   });
   held = known && status === 304 ? known : { etag: headers.etag, library: openLibrary(data) };
   return held.library;
+}
+
+let lastLoad: Promise<unknown> = Promise.resolve();
+
+/** The whole library as it is now. Loads take turns, so that after a change only the first downloads it. */
+export function loadLibrary(): Promise<Library> {
+  return (lastLoad = lastLoad.then(fetchLibrary, fetchLibrary));
 }
 
 export function useLibrary(): UseQueryResult<Library> {

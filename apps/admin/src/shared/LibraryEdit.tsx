@@ -1,6 +1,6 @@
 import { LinearProgress } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { EditBase, useEditContext, type TransformData } from 'react-admin';
+import { EditBase, useEditContext, useNotify, useRefresh, type TransformData } from 'react-admin';
 import { LoadFailure } from './LoadFailure';
 import { PageHeading } from './PageHeading';
 
@@ -23,10 +23,18 @@ export function LibraryEdit({
   transform?: TransformData;
   children: ReactNode;
 }): ReactElement {
+  const notify = useNotify();
+  const refresh = useRefresh();
+  function onSuccess(): void {
+    notify('Saved.');
+    // An edit can change whether members see it.
+    refresh();
+  }
+
   return (
     <EditBase
       mutationMode="pessimistic"
-      redirect={false}
+      mutationOptions={{ onSuccess }}
       transform={transform}
       // By default a failed refresh leaves the page, and a successful one can replace what is being typed.
       queryOptions={{ onError: () => undefined, refetchOnWindowFocus: false }}

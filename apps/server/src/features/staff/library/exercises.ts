@@ -15,11 +15,17 @@ export async function findExerciseRow(db: Database, id: string): Promise<Exercis
   return row;
 }
 
-function checkExercise({ title, category, locations, published, video_key }: NewExercise): void {
-  const problem = placesProblem(category, locations);
+/** `changes` must not make an exercise visible without a clip. One that already lacks it can still be mended. */
+function checkExercise(exercise: NewExercise, changes: ExerciseChanges): void {
+  const problem = placesProblem(exercise.category, exercise.locations);
   if (problem) throw invalid('locations', problem);
-  if (published && !video_key) {
-    throw invalid('published', `"${title}" has no video yet, so it can't be published.`, 'clip_required');
+  const mayExpose = changes.published || changes.vetted || changes.video_key === null;
+  if (mayExpose && exercise.published && !exercise.video_key) {
+    throw invalid(
+      'published',
+      `"${exercise.title}" has no video yet, so it can't be published.`,
+      'clip_required',
+    );
   }
 }
 
@@ -51,7 +57,7 @@ async function withClip<Changes extends ExerciseChanges>(
 }
 
 export function createExercise(platform: Platform, fields: NewExercise): Promise<ExerciseRow> {
-  checkExercise(fields);
+  checkExercise(fields, fields);
   return changeLibrary(platform.db, async (tx) => {
     const [created] = await tx
       .insert(exercises)
@@ -71,7 +77,7 @@ export async function reviseExercise(
     const before = await findExerciseRow(tx, id);
     const changes = await decide(before, tx);
     const after = { ...before, ...changes };
-    checkExercise(after);
+    checkExercise(after, changes);
     await tx
       .update(exercises)
       .set({ id, ...changes })
@@ -103,7 +109,7 @@ export async function flagExercises(
       .where(inArray(exercises.id, ids))
       .returning();
     if (changed.length < new Set(ids).size) throw notFound('exercise');
-    changed.forEach(checkExercise);
+    for (const row of changed) checkExercise(row, flags);
   });
 }
 

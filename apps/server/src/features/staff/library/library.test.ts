@@ -64,6 +64,13 @@ test.each([
   }
 });
 
+test("a published exercise can't lose its clip", async () => {
+  const { id } = await addVisible();
+  expect((await curator.patch(`/staff/exercises/${id}`, { video_key: null })).body.code).toBe(
+    'clip_required',
+  );
+});
+
 test('a bulk change is all or nothing, and names the exercise that stops it', async () => {
   const ready = await addExercise(curator, { video_key: await storedKey(server) });
   const bare = await addExercise(curator, { title: 'Bare' });

@@ -210,6 +210,20 @@ describe.skipIf(!HAS_FFMPEG)('video upload', () => {
     sending.destroy();
     await expect.poll(storedFiles, { timeout: 20_000 }).toEqual(filesBefore);
   });
+
+  test('the conversion carries on when the curator leaves after sending the file', async () => {
+    const leaving = new AbortController();
+    const headers = { authorization: `Bearer ${curator.token}` };
+    const body = videoForm(await plainVideo('orange'));
+    fetch(server.url + path, { method: 'POST', headers, body, signal: leaving.signal }).catch(() => {});
+    const hasConverted = async () => {
+      const files = await readdir(server.platform.settings.MEDIA_DIR, { recursive: true }).catch(() => []);
+      return files.some((name) => name.endsWith('.mp4') && !filesBefore.includes(name));
+    };
+    await expect.poll(hasConverted, { timeout: 20_000, interval: 10 }).toBe(true);
+    leaving.abort();
+    await expect.poll(async () => (await curator.get(path)).body.pending, { timeout: 20_000 }).not.toBeNull();
+  });
 });
 
 describe('without ffmpeg', () => {
