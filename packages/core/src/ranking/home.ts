@@ -32,10 +32,9 @@ function noticeFor(
   const { location, session_minutes } = ranking.situation;
   const { where } = PLACE_WORDS[location];
   if (here.length === 0 && elsewhere.length === 0) {
-    const text =
-      ranking.catalogue.routines.entries.length === 0
-        ? 'There are no routines yet. You can generate a workout, or pick an exercise in the Library.'
-        : "Every routine needs equipment that you don't have. Open one in the Library and choose “Make it fit”, or generate a workout.";
+    const text = ranking.catalogue.routines.entries.every(({ item }) => item.steps.length === 0)
+      ? 'There are no routines yet. You can generate a workout, or pick an exercise in the Library.'
+      : "Every routine needs equipment that you don't have. Open one in the Library and choose “Make it fit”, or generate a workout.";
     return { kind: 'none_eligible', text, nearest: null };
   }
   if (here.length === 0) {
