@@ -10,6 +10,7 @@ import { Notice, useAnnouncement } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { refusalOf } from '@/lib/api/errors';
+import { useRanking } from '@/lib/catalogue/use-ranking';
 import { useAskCoach } from '@/lib/coach/conversation';
 import { useDraft } from '@/lib/community/use-draft';
 import { useIsOffline } from '@/stores/connection';
@@ -17,11 +18,12 @@ import { Conversation, type Status } from './Conversation';
 
 export function CoachScreen(): ReactElement {
   const ask = useAskCoach();
+  const { ranked } = useRanking();
   const offline = useIsOffline();
   const question = useDraft({
     place: 'coach',
     rule: TEXT_RULES.coachQuestion,
-    send: ({ body }) => ask.mutateAsync(body),
+    send: ({ body }) => ask.mutateAsync({ ...ranked?.ranking.situation, message: body }),
   });
   const typed = useWatch({ control: question.field.control, name: question.field.name });
   const urgent = useUrgentWording(typed);

@@ -6,7 +6,7 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import type { CoachMessage, CoachReply } from '@veteran-fitness/core/schemas/coach';
+import type { CoachMessage, CoachQuestion, CoachReply } from '@veteran-fitness/core/schemas/coach';
 import type { Page } from '@veteran-fitness/core/schemas/common';
 import { api } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/query-keys';
@@ -33,11 +33,11 @@ export function useConversation(): UseInfiniteQueryResult<CoachMessage[]> {
   });
 }
 
-export function useAskCoach(): UseMutationResult<CoachReply, Error, string> {
+export function useAskCoach(): UseMutationResult<CoachReply, Error, CoachQuestion> {
   const client = useQueryClient();
   const queryKey = queryKeys.coach;
   return useMutation({
-    mutationFn: (message: string) => askModel<CoachReply>('/coach', { message }),
+    mutationFn: (question: CoachQuestion) => askModel<CoachReply>('/coach', question),
     onSuccess: async ({ messages }) => {
       await client.cancelQueries({ queryKey });
       const loaded = client.getQueryData<History>(queryKey);

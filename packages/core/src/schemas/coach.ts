@@ -30,7 +30,8 @@ export const generateReply = z.object({
   goal_note: z.string().nullable(),
 });
 
-export const coachQuestion = z.object({ message: text(TEXT_RULES.coachQuestion) });
+/** As in `generateRequest`, today's situation may take the place of the profile's. */
+export const coachQuestion = situation.partial().extend({ message: text(TEXT_RULES.coachQuestion) });
 
 export const coachMessage = z.object({
   id,
@@ -53,5 +54,6 @@ export type HelpContacts = z.infer<typeof helpContacts>;
 export type GenerateRequest = z.infer<typeof generateRequest>;
 export type WorkoutOption = z.infer<typeof workoutOption>;
 export type GenerateReply = z.infer<typeof generateReply>;
+export type CoachQuestion = z.infer<typeof coachQuestion>;
 export type CoachMessage = z.infer<typeof coachMessage>;
 export type CoachReply = z.infer<typeof coachReply>;

@@ -103,6 +103,15 @@ describe("with no model, and the operator's own numbers", () => {
     expect(sore).not.toContain('Seated Neck');
   });
 
+  test('a member who is in a chair just for today is pointed to seated exercises', async () => {
+    const member = await server.member({ location: 'home' });
+    const message = 'What helps with balance?';
+    const { messages } = (await member.post('/coach', { message, location: 'chair' })).body;
+    const seated = (await member.get('/exercises?location=chair&limit=200')).body.items.map(({ id }) => id);
+    expect(messages[0].exercise_ids).toHaveLength(3);
+    expect(seated).toEqual(expect.arrayContaining(messages[0].exercise_ids));
+  });
+
   test('the phone and the emergency wording get those numbers', async () => {
     const member = await server.member();
     expect((await member.get('/help')).body).toEqual(contacts);

@@ -5,6 +5,7 @@ import {
   coachMessage,
   coachQuestion,
   coachReply,
+  type CoachQuestion,
   type CoachReply,
 } from '@veteran-fitness/core/schemas/coach';
 import { pageOf, pageQuery } from '@veteran-fitness/core/schemas/common';
@@ -19,9 +20,12 @@ import { conversation } from './prompt';
 const QUESTIONS = dailyLimit('coach questions', LIMITS.coachQuestionsPerDay);
 
 export const coach: Feature = async (app, { db, limiter, model, now, settings }) => {
-  async function answerTo(question: string, { caller, member }: FastifyRequest): Promise<Answer> {
+  async function answerTo(
+    { message: question, ...today }: CoachQuestion,
+    { caller, member }: FastifyRequest,
+  ): Promise<Answer> {
     const { prepared } = await currentCatalogue(db, caller);
-    const candidates = candidatesFor(prepared, member, question);
+    const candidates = candidatesFor(prepared, { ...member, ...today }, question);
     if (!model) return { ...libraryAnswer(candidates), source: 'library' };
     const history = await readHistory(db, member.id, { limit: LIMITS.coachContextMessages });
     const body = await model.complete(conversation(candidates, history.items, question));
@@ -51,9 +55,7 @@ export const coach: Feature = async (app, { db, limiter, model, now, settings })
       // This waits for no model, can't be contradicted by one, and is never refused for the limit.
       const urgent = emergencyWording(body.message, settings.HELP_CONTACTS);
       if (urgent) return replyWith({ body: urgent, source: 'safety' });
-      return spendingOne(limiter, QUESTIONS, member.id, async () =>
-        replyWith(await answerTo(body.message, request)),
-      );
+      return spendingOne(limiter, QUESTIONS, member.id, async () => replyWith(await answerTo(body, request)));
     },
   );
 
