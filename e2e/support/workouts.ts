@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { shiftDate } from '@veteran-fitness/core/progress';
-import { exercises, routineItems, routines } from '../../apps/server/src/platform/database/schema';
 import { bodyOf, button, expect, heading, type Member, type TestServer } from '.';
+import { addRoutine } from './content';
 
 export const TODAY = '2026-06-10';
 export const MINUTE = 60_000;
@@ -11,33 +11,17 @@ export const MINUTE = 60_000;
 export const installClock = (page: Page) => page.clock.install({ time: `${TODAY}T12:00:00` });
 
 /** Three exercises of 170 seconds with two rests of 15: nine minutes. They have no clips. */
-export async function addNineMinuteRoutine(
-  { db }: TestServer,
+export function addNineMinuteRoutine(
+  server: TestServer,
   titles = ['Arm Circles', 'Seated March', 'Calf Raises'],
 ) {
-  const moves = await db
-    .insert(exercises)
-    .values(
-      titles.map((title) => ({
-        ...({ title, category: 'mobility', difficulty: 'gentle', duration_sec: 170 } as const),
-        ...{ locations: ['home' as const], instructions: `Begin ${title} slowly.\nKeep breathing.` },
-        ...{ vetted: true, published: true },
-      })),
-    )
-    .returning();
-  const [routine] = await db
-    .insert(routines)
-    .values({ title: 'Nine Minutes', source: 'curated', published: true })
-    .returning();
-  await db.insert(routineItems).values(
-    moves.map(({ id }, position) => ({
-      routine_id: routine!.id,
-      position,
-      exercise_id: id,
-      rest_sec: position < 2 ? 15 : 0,
-    })),
-  );
-  return routine!;
+  const steps = titles.map((title, position) => ({
+    title,
+    category: 'mobility' as const,
+    duration_sec: 170,
+    rest_sec: position < 2 ? 15 : 0,
+  }));
+  return addRoutine(server, 'Nine Minutes', ...steps);
 }
 
 export async function logSession(member: Member, daysAgo: number, changes = {}) {
