@@ -34,11 +34,14 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     await use(server);
     await server.stop();
   },
-  // Every test also proves that the page threw nothing and asked no outside host for anything.
+  // Every test also proves that the page threw nothing, kept to its CSP and asked no outside host for anything.
   pageGuard: [
     async ({ context }, use) => {
       const faults: string[] = [];
       context.on('weberror', (thrown) => faults.push(String(thrown.error().stack)));
+      context.on('console', (message) => {
+        if (message.text().includes('Content Security Policy')) faults.push(message.text());
+      });
       context.on('request', (request) => {
         const { protocol, hostname } = new URL(request.url());
         if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(request.url());
