@@ -36,6 +36,8 @@ export default defineConfig([
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: ['apps/mobile/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright reads a fixture's needs from its first parameter, so one that needs nothing takes `{}`.
+  { files: ['e2e/support/index.ts'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['e2e/**', 'apps/server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbidImports(

@@ -33,7 +33,7 @@ async function printedAddress(output: NodeJS.ReadableStream): Promise<string> {
   throw new Error('The installed program stopped without printing its address.');
 }
 
-async function useBothApps(address: string): Promise<void> {
+async function tryBothApps(address: string): Promise<void> {
   const browser = await chromium.launch(BROWSER_OPTIONS);
   try {
     const page = await browser.newPage();
@@ -71,7 +71,7 @@ try {
   });
   const stopped = once(program, 'exit');
   try {
-    await useBothApps(await printedAddress(program.stdout));
+    await tryBothApps(await printedAddress(program.stdout));
   } finally {
     program.kill();
     await stopped;
