@@ -1,10 +1,17 @@
-import { CATEGORY_LABELS, DIFFICULTIES, EQUIPMENT_LABELS, type Category, type Gear } from '../contract';
+import {
+  CATEGORY_LABELS,
+  DIFFICULTIES,
+  EQUIPMENT_LABELS,
+  type Category,
+  type Difficulty,
+  type Gear,
+} from '../contract';
 import type { Exercise, Routine, RoutineItem } from '../schemas/catalogue';
-import { once } from './lazy';
+import { entryOf, once } from './lazy';
 import { resolveSteps, type ResolvedItems, type ResolvedRoutine, type Step } from './resolve';
 import { spellingsOf } from './slips';
 import { fold } from './spelling';
-import { exerciseTraits, routineTraits, type Traits } from './traits';
+import { BITS, bitsOf, exerciseTraits, routineTraits, type Traits } from './traits';
 import { indexWords, type WordIndex } from './word-index';
 import { equipmentSummary } from './words';
 
@@ -26,13 +33,22 @@ export interface Shelf<Item> {
   indexes: (() => WordIndex)[];
 }
 
+/** Exercises with the same category, equipment and places are of one kind, which is judged once for them all. */
+export interface ExerciseShelf extends Shelf<Exercise> {
+  kinds: Traits[];
+  /** For each entry, its place in `kinds`. */
+  kindOf: Uint16Array;
+}
+
 /** Opaque outside this folder. It never changes, so it can be shared and used as a cache key. */
 export interface PreparedCatalogue {
-  exercises: Shelf<Exercise>;
+  exercises: ExerciseShelf;
   routines: Shelf<ResolvedRoutine>;
   exercisesById: ReadonlyMap<string, Exercise>;
   routinesById: readonly ReadonlyMap<string, ResolvedRoutine>[];
 }
+
+const ANY_DIFFICULTY = bitsOf(BITS.difficulty, DIFFICULTIES);
 
 type Titled = { id: string; title: string };
 
@@ -58,31 +74,52 @@ function routineNames({ title, steps, categories, equipment }: ResolvedRoutine):
   return [title, ...steps.map((step) => step.exercise.title), ...traitNames(categories, equipment)];
 }
 
-function shelveExercises(exercises: Exercise[]): Shelf<Exercise> {
-  const entries = exercises.map((item, slot) => ({
+function toEntry<Item extends Titled & { difficulty: Difficulty }>(
+  item: Item,
+  slot: number,
+  traits: Traits,
+  seconds: number,
+): Entry<Item> {
+  return {
     item,
     slot,
-    traits: exerciseTraits(item),
-    seconds: item.duration_sec,
+    traits,
+    seconds,
     level: DIFFICULTIES.indexOf(item.difficulty),
     sortTitle: fold(item.title),
-  }));
+  };
+}
+
+function shelveExercises(exercises: Exercise[]): ExerciseShelf {
+  const entries = exercises
+    .map((item, slot) => toEntry(item, slot, exerciseTraits(item), item.duration_sec))
+    .sort(compareEntries)
+    // Copied in their final order, so that a pass over them reads memory in order too.
+    .map((entry, slot) => ({ ...entry, slot }));
+  const kinds = new Map<Traits, number>();
+  const kindOf = Uint16Array.from(entries, ({ traits }) =>
+    entryOf(kinds, traits & ~ANY_DIFFICULTY, () => kinds.size),
+  );
   return {
-    entries: entries.sort(compareEntries),
-    indexes: [once(() => indexWords(exercises.map(exerciseNames), 0))],
+    entries,
+    indexes: [
+      once(() =>
+        indexWords(
+          entries.map(({ item }) => exerciseNames(item)),
+          0,
+        ),
+      ),
+    ],
+    kinds: Array.from(kinds.keys()),
+    kindOf,
   };
 }
 
 function addRoutines(catalogue: PreparedCatalogue, routines: ResolvedRoutine[]): PreparedCatalogue {
   const { entries, indexes } = catalogue.routines;
-  const added = routines.map((item, position) => ({
-    item,
-    slot: entries.length + position,
-    traits: routineTraits(item),
-    seconds: item.total_sec,
-    level: DIFFICULTIES.indexOf(item.difficulty),
-    sortTitle: fold(item.title),
-  }));
+  const added = routines.map((item, position) =>
+    toEntry(item, entries.length + position, routineTraits(item), item.total_sec),
+  );
   return {
     ...catalogue,
     routines: {

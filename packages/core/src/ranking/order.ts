@@ -1,6 +1,6 @@
 import { DIFFICULTIES, LIMITS, type Situation } from '../contract';
 import type { Exercise } from '../schemas/catalogue';
-import type { Entry, PreparedCatalogue } from './catalogue';
+import type { Entry, ExerciseShelf, PreparedCatalogue } from './catalogue';
 import { once } from './lazy';
 import type { ResolvedRoutine } from './resolve';
 import { judgeExercise, judgeRoutine, needsOf, PASSED, scoreOf, TOP_SCORE } from './score';
@@ -28,12 +28,11 @@ const LEVEL_RANGE = DIFFICULTIES.length;
 const GAP_RANGE = LIMITS.routineItems * (LIMITS.exerciseSec + LIMITS.restSec);
 
 /** The entries are already in tie-break order, so dealing them into tiers ranks them with no comparison. */
-function orderExercises(entries: Entry<Exercise>[], needs: Needs): Entry<Exercise>[] {
+function orderExercises({ entries, kinds, kindOf }: ExerciseShelf, needs: Needs): Entry<Exercise>[] {
   const piles = EXERCISE_TIERS.map((): Entry<Exercise>[] => []);
-  const pileByVerdict = EXERCISE_TIERS.map((tier) => piles[tier]!);
+  const pileByKind = kinds.map((traits) => piles[EXERCISE_TIERS[judgeExercise(traits, needs)]!]!);
   for (let index = 0, count = entries.length; index < count; index++) {
-    const entry = entries[index]!;
-    pileByVerdict[judgeExercise(entry.traits, needs)]!.push(entry);
+    pileByKind[kindOf[index]!]!.push(entries[index]!);
   }
   return ([] as Entry<Exercise>[]).concat(...piles);
 }
@@ -68,7 +67,7 @@ export function rankCatalogue(catalogue: PreparedCatalogue, situation: Situation
     catalogue,
     situation,
     needs,
-    exerciseOrder: once(() => orderExercises(catalogue.exercises.entries, needs)),
+    exerciseOrder: once(() => orderExercises(catalogue.exercises, needs)),
     routineOrder: once(() =>
       orderRoutines(catalogue.routines.entries, needs, situation.session_minutes * 60),
     ),

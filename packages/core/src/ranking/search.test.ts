@@ -100,6 +100,12 @@ test('spaces alone are no search', () => {
   expect(search('  ').found).toHaveLength(TITLES.length + 2);
 });
 
+test('a word that is spelt right is doubted only when nothing else gives a match', () => {
+  const similar = rank(['Calf Raise', 'Half Raise', 'Half Squat'].map((title) => exercise(title)));
+  expect(ids(listExercises(similar, { q: 'calf raize' }).items)).toEqual(['Calf Raise']);
+  expect(ids(listExercises(similar, { q: 'calf squat' }).items)).toEqual(['Half Squat']);
+});
+
 test('an exact match that a filter hides is not replaced by near misses', () => {
   const similar = rank([exercise('Calf Raise', { category: 'balance' }), exercise('Half Squat')]);
   expect(listExercises(similar, { q: 'calf', category: ['strength'] })).toEqual({

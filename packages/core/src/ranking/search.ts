@@ -48,11 +48,20 @@ export function search(shelf: Shelf<unknown>, typed: string): Matches {
   if (exact) return { slots: exact, close: false };
 
   const unmended = new Set(words);
-  const close = havingEvery(words, size, (term) => {
+  const mending = (suspect: (items: SlotSet) => boolean) => (term: string) => {
     const items = itemsWith(term);
-    if (unmended.delete(term))
+    if (suspect(items) && unmended.delete(term)) {
       for (const index of indexes) addStarts(items, index, correctionsOf(index, term));
+    }
     return items;
-  });
+  };
+  // A word that matches nothing is the likely slip. The others are doubted only if mending it is not enough.
+  const close =
+    havingEvery(words, size, mending(isEmpty)) ??
+    havingEvery(
+      words,
+      size,
+      mending(() => true),
+    );
   return { slots: close ?? 'none', close: true };
 }

@@ -4,6 +4,8 @@ import { singularsOf } from './spelling';
 import type { WordIndex } from './word-index';
 
 const SHORTEST_WORD_WITH_A_SLIP = 4;
+// As long as "skullcrushers". People don't close up longer pairs, and those would fill most of the tree.
+const LONGEST_PAIR = 13;
 
 type Spellings = SearchableMap<'start' | 'whole'>;
 const spellingsByIndex = new WeakMap<WordIndex, Spellings>();
@@ -17,7 +19,9 @@ function gatherSpellings({ byWord, followers }: WordIndex): Spellings {
   byWord.forEach((_, word) => spellings.set(word, 'whole'));
   followers.forEach((phrases, key) => {
     const [word] = key.split(' ');
-    phrases.forEach(({ forms }) => forms.forEach((next) => spellings.set(word + next, 'whole')));
+    for (const pair of phrases.flatMap(({ forms }) => forms.map((next) => word + next))) {
+      if (pair.length <= LONGEST_PAIR) spellings.set(pair, 'whole');
+    }
   });
   return SearchableMap.from(spellings);
 }

@@ -133,16 +133,17 @@ function isOneSlipApart(a: string, b: string) {
 
 /** Search without plurals and compounds, which have properties of their own. */
 export function searchRows(rows: Row[], typed: string) {
-  const having = (fits: (start: string, word: string) => boolean) =>
-    rows.filter(({ names }) => {
-      const words = plain(names.join(' ')).split(' ');
-      const starts = words.flatMap((word) => [...word].map((_, index) => word.slice(0, index + 1)));
-      return plain(typed)
-        .split(' ')
-        .every((word) => starts.some((start) => fits(start, word)));
-    });
-  const exact = having((start, word) => start === word);
-  if (exact.length > 0) return { rows: exact, close: false };
-  const close = having((start, word) => start === word || (word.length >= 4 && isOneSlipApart(start, word)));
-  return { rows: close, close: close.length > 0 };
+  const typedWords = plain(typed).split(' ');
+  const has = ({ names }: Row, word: string, mayHaveSlip: boolean) =>
+    plain(names.join(' '))
+      .split(' ')
+      .flatMap((name) => [...name].map((_, index) => name.slice(0, index + 1)))
+      .some((start) => start === word || (mayHaveSlip && word.length >= 4 && isOneSlipApart(start, word)));
+  const withSlipsIn = (doubted: string[]) =>
+    rows.filter((row) => typedWords.every((word) => has(row, word, doubted.includes(word))));
+
+  const unknown = typedWords.filter((word) => !rows.some((row) => has(row, word, false)));
+  const tries = [[], unknown, typedWords].map(withSlipsIn);
+  const first = tries.findIndex((found) => found.length > 0);
+  return { rows: tries[first] ?? [], close: first > 0 };
 }
