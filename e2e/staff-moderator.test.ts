@@ -70,3 +70,17 @@ test('a long list grows by a page, and can be searched', async ({ page, emptySer
   await expect(rowWith(page, 'Veteran')).toHaveCount(1);
   await expect(heading(page, 'Members')).toBeVisible();
 });
+
+test('a double click decides one report, and not the next one too', async ({ page, emptyServer: server }) => {
+  const first = await reportedPost(server, 'First', 'Something rude');
+  await reportedPost(server, 'Second', 'I walked a mile');
+  await signInToStaffArea(page, server, 'moderator@example.test');
+  await button(page, 'Hide').first().click();
+  await expect(button(page, 'Hide')).toHaveCount(1);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await page.reload();
+  await expect(page.getByRole('region', { name: 'Post by Second' })).toBeVisible();
+  expect(bodyOf(await first.reporter.get('/posts')).items).toMatchObject([{ body: 'I walked a mile' }]);
+});

@@ -1,7 +1,7 @@
 import { Box, Button, Stack, Typography } from '@mui/material';
 import { countOf } from '@veteran-fitness/core/contract';
 import type { ReportDecision, ReportGroup } from '@veteran-fitness/core/schemas/staff';
-import type { ReactElement } from 'react';
+import type { MouseEvent, ReactElement } from 'react';
 import { api } from '../api/client';
 import { useAction } from '../api/use-action';
 import { Badge } from '../shared/Badge';
@@ -43,7 +43,8 @@ export function ReportCard({
   });
   const choose = (decision: Decision): object => ({
     disabled: decide.isPending,
-    onClick: () => decide.mutate(decision),
+    // The next report slides under the pointer, and a double click would decide it unread.
+    onClick: ({ detail: clicks }: MouseEvent) => clicks < 2 && decide.mutate(decision),
   });
   const reportedTexts = [...new Set(reports.map((report) => report.target_body))];
 

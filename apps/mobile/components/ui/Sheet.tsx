@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ignoringRepeats } from '@/lib/repeat-taps';
 import { IconButton } from './Button';
 import { FixedBar, Heading } from './Text';
 
@@ -17,6 +19,12 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
+  // A browser's Back button changes the screen under an open sheet.
+  const onItsScreen = useIsFocused();
+  useEffect(() => {
+    if (!onItsScreen) onClose();
+  }, [onItsScreen, onClose]);
+
   return (
     <Modal
       transparent
@@ -29,7 +37,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       <FixedBar value={false}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View className="flex-1 bg-scrim" style={{ paddingTop: top }}>
-            <Pressable aria-hidden tabIndex={-1} className="min-h-8 grow" onPress={onClose} />
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              className="min-h-8 grow"
+              onPress={ignoringRepeats(onClose)}
+            />
             <View
               className="w-full max-w-[640px] shrink self-center rounded-t-xl border-t border-line bg-card"
               style={{ paddingBottom: bottom }}

@@ -1,5 +1,6 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import type { ReactElement } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
@@ -33,6 +34,9 @@ export function confirm(question: Question): Promise<boolean> {
 /** Shows the questions of `confirm`. The root layout has the only one. */
 export function ConfirmDialog(): ReactElement | null {
   const asked = useQuestion((state) => state.asked);
+  // A question lapses with the screen that asked it.
+  const screen = usePathname();
+  useEffect(() => () => answer(false), [screen]);
   if (!asked) return null;
   return (
     <AlertDialog.Root open onOpenChange={() => answer(false)}>
