@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from '@veteran-fitness/core/workout';
+import { exclusively } from './exclusively';
 
 /** Every cached row starts with this, whatever its version or member. */
 export const CACHE_PREFIX = 'cache.';
@@ -63,6 +64,7 @@ export function clearCache(exceptPrefix?: string): Promise<void> {
 
 /** For what exists nowhere else. When the disk is full, the cache makes way. */
 export const durableStorage: KeyValueStorage = {
+  exclusively,
   getItem: (key) => AsyncStorage.getItem(key),
   removeItem: (key) => AsyncStorage.removeItem(key),
   setItem: (key, value) =>

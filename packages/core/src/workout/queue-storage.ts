@@ -4,6 +4,8 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  /** For storage that another copy of the app may be changing: runs the task while no other does. */
+  exclusively?<Result>(key: string, task: () => Promise<Result>): Promise<Result>;
 }
 
 export interface QueueEntry {
@@ -36,7 +38,7 @@ export class StoredEntries {
 
   /** Resolves once the change is on disk. If it rejects, nothing has changed. */
   change(change: QueueChange): Promise<QueueEntry[]> {
-    const result = this.lastChange.then(async () => {
+    const task = async (): Promise<QueueEntry[]> => {
       const stored = await this.storage.getItem(this.key);
       const entries = change(await this.parse(stored));
       const text = entries.length > 0 ? JSON.stringify(entries) : null;
@@ -45,7 +47,8 @@ export class StoredEntries {
       }
       this.onChange(entries);
       return entries;
-    });
+    };
+    const result = this.lastChange.then(() => this.storage.exclusively?.(this.key, task) ?? task());
     this.lastChange = result.catch(() => undefined);
     return result;
   }
