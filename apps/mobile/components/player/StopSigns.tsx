@@ -25,7 +25,8 @@ export function StopSigns(): ReactElement {
         </View>
       ))}
       <Text variant="strong">
-        Call emergency services if it lasts more than a few minutes, or at once if it is severe.
+        Call emergency services at once for chest pain, sudden weakness, or trouble speaking or seeing. Call
+        for the others if they are severe or last more than a few minutes.
       </Text>
     </View>
   );

@@ -38,6 +38,11 @@ I keep having blackouts
 I lost conciousness
 my husband is unconcious
 he collapsed
+I fell and cant get up
+I'm on the floor and I can't get back up
+I slipped and hit my head
+my left arm is numb
+my face is drooping
 everything went black
 I can’t breathe
 i cant breath

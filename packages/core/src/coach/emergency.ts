@@ -31,6 +31,9 @@ const MEDICAL = anyOf(
   `(?:lost|lose|losing|loss of) consciousness|(?:everything|vision)${gap(1)}(?:black|dark)`,
   `${CANT} (?:breathe?|(?:catch|get) my breath)|short(?:ness)? of breath|gasping`,
   '(?:trouble|difficulty|hard|struggling)(?: to| time)? breath(?:e|ing)?',
+  `(?:fell|fall|fallen|on the (?:floor|ground))${gap(5)}${CANT} (?:get (?:back )?up|stand|move)`,
+  `${CANT} get (?:back )?up${gap(4)}(?:fell|fall|fallen)|(?:hit|banged|struck) my head`,
+  `(?:arm|face|side)${gap(3)}numb|numb\\w*${gap(3)}(?:face|one side)|${CANT} (?:speak|talk) (?:properly|right|clearly)`,
   `(?:having|had) a (?:stroke|seizure)|slurr(?:ed|ing)|face${gap(2)}droop\\w*`,
 );
 
@@ -86,7 +89,7 @@ function mended(word: string): string {
 
 function medicalWording({ emergency_number }: HelpContacts): string {
   return (
-    `Stop exercising. Chest pain, fainting or trouble breathing can be an emergency: call emergency services on ${emergency_number} now, and don't drive yourself. ` +
+    `Stop exercising. Chest pain, fainting, trouble breathing, a bad fall, or signs of a stroke such as numbness or a drooping face can be an emergency: call emergency services on ${emergency_number} now, and don't drive yourself. ` +
     'If it has passed, talk to your clinician today, before you exercise again.'
   );
 }
