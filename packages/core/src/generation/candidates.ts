@@ -3,7 +3,7 @@ import { eligibleExercises, listExercises, rankCatalogue, singularsOf, wordsOf }
 import type { PreparedCatalogue, Ranking } from '../ranking';
 import type { Exercise } from '../schemas/catalogue';
 import { readGoal, type TypedGoal } from './goal';
-import { RELATED } from './goal-words';
+import { ALSO_SPARED, RELATED } from './goal-words';
 
 // In a sentence, a shorter word that is one letter from an exercise's name is usually just another word.
 const SHORTEST_TERM_WITH_A_SLIP = 6;
@@ -64,7 +64,11 @@ export function candidatesFor(catalogue: PreparedCatalogue, situation: Situation
   const allowed = new Set(eligible);
   const cautioned = cautionedAgainst(eligible, goal.avoided);
   const avoided = goal.avoided.filter((term) => {
-    const matches = [...named(ranking, term), ...cautioned.get(term)!];
+    const neighbours = [term, ...singularsOf(term)].flatMap((form) => ALSO_SPARED.get(form) ?? []);
+    const matches = [
+      ...[term, ...neighbours].flatMap((each) => named(ranking, each)),
+      ...cautioned.get(term)!,
+    ];
     matches.forEach((exercise) => allowed.delete(exercise));
     return matches.length > 0;
   });
@@ -86,7 +90,7 @@ export function goalNote({ goal }: Candidates): string | null {
   const quoted = (terms: string[]): string => joinWithAnd(terms.map((term) => `“${spaced(term)}”`));
   const sentences = [
     goal.wanted.length > 0 && `Looked for ${quoted(goal.wanted)}.`,
-    goal.avoided.length > 0 && `Left out exercises whose name or caution points to ${quoted(goal.avoided)}.`,
+    goal.avoided.length > 0 && `Left out what is listed as involving ${quoted(goal.avoided)}.`,
     goal.seated && 'Seated exercises only.',
     goal.noEquipment && 'No equipment.',
     goal.effort === 'gentle' && 'Gentle exercises only.',

@@ -79,3 +79,17 @@ export const RELATED: ReadonlyMap<string, string[]> = new Map([
   ['kneeling', ['all fours']],
   ['jumping', ['jump']],
 ]);
+
+const LEG_WORK = ['ankle', 'heel', 'foot', 'toe', 'hip', 'hamstring', 'march', 'steps', 'jacks', 'deadlift'];
+const ARM_WORK = ['arm', 'shoulder', 'overhead', 'press', 'push', 'pull', 'row', 'punches', 'reach', 'hang'];
+const FOOT_WORK = ['ankle', 'heel', 'foot', 'feet', 'toe', 'calf', 'march', 'steps', 'jacks'];
+
+/** What else to leave out to spare a part of the body, named in the singular: its neighbours move it too. */
+export const ALSO_SPARED: ReadonlyMap<string, string[]> = new Map([
+  ['leg', LEG_WORK],
+  ['foot', FOOT_WORK],
+  ['feet', FOOT_WORK],
+  ['ankle', FOOT_WORK],
+  ['shoulder', ARM_WORK],
+  ['arm', ARM_WORK],
+]);

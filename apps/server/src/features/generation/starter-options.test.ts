@@ -105,12 +105,21 @@ test.each([
   ['I don’t want to fall again', 'Looked for “balance”.'],
   ['my balance is bad', 'Looked for “balance”.'],
   ['nothing too hard', 'Gentle exercises only.'],
-  [
-    'no squats but more arms',
-    'Looked for “arms”. Left out exercises whose name or caution points to “squats”.',
-  ],
+  ['no squats but more arms', 'Looked for “arms”. Left out what is listed as involving “squats”.'],
   ['get back in shape for the wedding', null],
   ['constructor .* (', null],
 ])('says how it read "%s"', (typed, note) => {
   expect(goalNote(candidatesFor(catalogue, DEFAULT_SITUATION, typed))).toBe(note);
+});
+
+test('sparing a limb also leaves out the work on its neighbours', () => {
+  const seated = { location: 'chair' as const };
+  const withoutLegs = workoutsFor(seated, "I'm in a wheelchair and can't use my legs");
+  expect(withoutLegs).toHaveLength(3);
+  for (const { exercise } of withoutLegs.flatMap(({ steps }) => steps)) {
+    expect(exercise.title).not.toMatch(/leg|knee|ankle|heel|march|steps|jacks|hamstring/i);
+  }
+  const soreShoulder = idsIn(...workoutsFor(seated, 'sore shoulder'));
+  expect(soreShoulder.length).toBeGreaterThan(0);
+  expect(soreShoulder.join()).not.toMatch(/arm|shoulder|punch|press|breaststroke/);
 });
