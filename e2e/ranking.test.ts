@@ -157,6 +157,11 @@ test('search forgives typing, says when it guessed, and asks the server nothing'
   expect(await search('wall psuhup')).toContain('Wall Push-Up');
   await expect(page.getByRole('status')).toContainText('Close matches');
 
+  await page.getByRole('searchbox').fill('stretching for my bad back');
+  await expect(button(page, /^Search for /)).toHaveText([/“stretch” \(\d+\)/, /“back” \(\d+\)/]);
+  await button(page, /^Search for “stretch”/).click();
+  expect((await readList(page, 'exercise-row')).map(titleOf)).toContain('Calf Stretch');
+
   await page.getByRole('searchbox').fill('zzzz (.*');
   await expect(page.getByText('No exercises match these filters')).toBeVisible();
   await button(page, 'Clear filters').click();

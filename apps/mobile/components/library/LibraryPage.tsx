@@ -1,6 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { countOf } from '@veteran-fitness/core/contract';
-import { activeFilterCount, type Filters, type ListQuery, type Ranking } from '@veteran-fitness/core/ranking';
+import {
+  activeFilterCount,
+  suggestSearches,
+  type Filters,
+  type ListQuery,
+  type Ranking,
+} from '@veteran-fitness/core/ranking';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
@@ -37,6 +43,14 @@ function NoResults({ shelf, ranking, query }: NoResultsProps): ReactElement {
   const elsewhere = other.list(ranking, query).items.length;
   return (
     <EmptyState icon={SearchX} title={`No ${shelf.noun}s match these filters`}>
+      {suggestSearches(query.q ?? '', (q) => shelf.list(ranking, { ...query, q })).map(({ q, total }) => (
+        <Button
+          key={q}
+          label={`Search for “${q}” (${total})`}
+          variant="outline"
+          onPress={() => useLibraryQuery.setState({ q })}
+        />
+      ))}
       <Button label="Clear filters" onPress={clearLibraryQuery} />
       {elsewhere > 0 && (
         <Button

@@ -114,3 +114,9 @@ test('an exercise has up to three alternatives, nearest in time first, and is ne
   expect(ids(alternativesFor(ranking, others[2]!))).toEqual(['45 s', '30 s', '120 s']);
   expect(alternativesFor(rank([row]), row)).toEqual([]);
 });
+
+test('among equal stand-ins each exercise gets its twin, even if an earlier one has none', () => {
+  const steps = [banded('Deadlift'), banded('Band Curl'), banded('Band Row')];
+  const others = ['Air Curl', 'Towel Row', 'Wall Sit'].map((title) => exercise(title));
+  expect(adaptedIds(steps, others)).toEqual(['Wall Sit', 'Air Curl', 'Towel Row']);
+});

@@ -5,6 +5,7 @@ import { exerciseFit } from './fit';
 import type { Ranking } from './order';
 import { resolveSteps, type ResolvedItems } from './resolve';
 import { judgeExercise, PASSED, scoreOf } from './score';
+import { wordsOf } from './spelling';
 import { exerciseTraits, type Traits } from './traits';
 import { gearPhrase, PLACE_WORDS } from './words';
 
@@ -47,8 +48,23 @@ function keepLowest<Item>(items: Item[], cost: (item: Item) => number): Item[] {
   return items.filter((_, index) => costs[index] === lowest);
 }
 
-/** The least used, then the highest score, then the nearest in time, then the first in the ranking. */
+const namesOf = ({ title, aliases }: Exercise): string[] =>
+  [title, ...aliases].map((name) => wordsOf(name).join(' '));
+
+/** How much two exercises' names have in common: a word of the title, or a whole alias such as "warm-up". */
+function likenessTo(original: Exercise): (other: Exercise) => number {
+  const [title = '', ...aliases] = namesOf(original);
+  const words = new Set(title.split(' '));
+  return (other) => {
+    const [otherTitle = '', ...otherAliases] = namesOf(other);
+    const sharedWords = otherTitle.split(' ').filter((word) => words.has(word));
+    return sharedWords.length + otherAliases.filter((alias) => aliases.includes(alias)).length;
+  };
+}
+
+/** The least used, then the highest score, the nearest in time, the most alike, and the first in the ranking. */
 function choose(
+  original: Exercise,
   standIns: Entry<Exercise>[],
   ranking: Ranking,
   uses: ReadonlyMap<string, number>,
@@ -56,7 +72,9 @@ function choose(
 ): Exercise | undefined {
   const fresh = keepLowest(standIns, ({ item }) => uses.get(item.id) ?? 0);
   const best = keepLowest(fresh, ({ traits }) => -scoreOf(judgeExercise(traits, ranking.needs)));
-  return keepLowest(best, ({ seconds }) => Math.abs(seconds - wantedSec))[0]?.item;
+  const nearest = keepLowest(best, ({ seconds }) => Math.abs(seconds - wantedSec));
+  const likeness = likenessTo(original);
+  return keepLowest(nearest, ({ item }) => -likeness(item))[0]?.item;
 }
 
 /** Up to three exercises that "Make it fit" would put in this one's place, in the order that it would. */
@@ -64,7 +82,7 @@ export function alternativesFor(ranking: Ranking, exercise: Exercise): Exercise[
   const standIns = standInsFor(exercise, ranking);
   const chosen = new Map<string, number>();
   return standIns.slice(0, MOST_ALTERNATIVES).map(() => {
-    const next = choose(standIns, ranking, chosen, exercise.duration_sec)!;
+    const next = choose(exercise, standIns, ranking, chosen, exercise.duration_sec)!;
     chosen.set(next.id, 1);
     return next;
   });
@@ -92,6 +110,19 @@ function adaptedTitle(title: string, { situation }: Ranking): string {
   return kept.join('').trimEnd() + note;
 }
 
+/** So that Standing Curl gets Seated Curl before an exercise with no such twin can take it. */
+function bestMatchedFirst(
+  exercises: Exercise[],
+  ranking: Ranking,
+  uses: ReadonlyMap<string, number>,
+): Exercise[] {
+  const matches = exercises.map((from) => {
+    const to = choose(from, standInsFor(from, ranking), ranking, uses, from.duration_sec);
+    return { from, likeness: to ? likenessTo(from)(to) : 0 };
+  });
+  return matches.sort((a, b) => b.likeness - a.likeness).map(({ from }) => from);
+}
+
 /**
  * A copy in which each exercise that needs missing equipment, or isn't for the member's place, is replaced.
  * One that recurs gets the same stand-in each time, so that a circuit stays a circuit.
@@ -109,9 +140,9 @@ export function makeItFit(ranking: Ranking, routine: ResolvedItems & { title: st
   const stuck: Exercise[] = [];
   // Each choice makes up for the time that the earlier ones gained or lost.
   let gainedSec = 0;
-  offending.forEach((from) => {
+  bestMatchedFirst(Array.from(offending.values()), ranking, uses).forEach((from) => {
     const times = uses.get(from.id)!;
-    const to = choose(standInsFor(from, ranking), ranking, uses, from.duration_sec - gainedSec / times);
+    const to = choose(from, standInsFor(from, ranking), ranking, uses, from.duration_sec - gainedSec / times);
     if (!to) {
       stuck.push(from);
       return;
@@ -131,6 +162,6 @@ export function makeItFit(ranking: Ranking, routine: ResolvedItems & { title: st
     kind: 'adapted',
     title: adaptedTitle(routine.title, ranking),
     routine: resolveSteps(steps),
-    swaps: Array.from(swaps.values()),
+    swaps: Array.from(offending.keys(), (id) => swaps.get(id)!),
   };
 }

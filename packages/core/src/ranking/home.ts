@@ -11,7 +11,7 @@ export interface HomeGroup {
 }
 
 export interface HomeNotice {
-  kind: 'none_eligible' | 'none_at_place' | 'none_at_length';
+  kind: 'empty_library' | 'none_eligible' | 'none_at_place' | 'none_at_length';
   text: string;
   /** The routine that the text names, for a link to it. */
   nearest: ResolvedRoutine | null;
@@ -31,6 +31,11 @@ function noticeFor(
 ): HomeNotice | null {
   const { location, session_minutes } = ranking.situation;
   const { where } = PLACE_WORDS[location];
+  if (ranking.catalogue.exercises.entries.length === 0) {
+    const text =
+      'There are no routines yet. They appear here once staff have checked them, so please look again soon.';
+    return { kind: 'empty_library', text, nearest: null };
+  }
   if (here.length === 0 && elsewhere.length === 0) {
     const text = ranking.catalogue.routines.entries.every(({ item }) => item.steps.length === 0)
       ? 'There are no routines yet. You can generate a workout, or pick an exercise in the Library.'

@@ -41,6 +41,7 @@ export { REASON_KINDS, type Reason } from './reasons';
 export { resolveSteps, type ResolvedItems, type ResolvedRoutine, type Step } from './resolve';
 export { sessionWindow, TOP_SCORE } from './score';
 export { singularsOf, wordsOf } from './spelling';
+export { suggestSearches } from './suggestions';
 export {
   changesInForce,
   changeToday,
