@@ -51,6 +51,8 @@ test('a bad address and a wrong code each say so, and a code pasted with a hyphe
   await expect(page.getByRole('alert')).toContainText('code');
   await expect(page.getByLabel('Sign-in code')).toHaveValue('012345');
 
+  await page.reload();
+  await expect(page.getByText(member.email)).toBeVisible();
   await page.getByLabel('Sign-in code').fill(' 123-456');
   await expect(heading(page, 'Fits you')).toBeVisible();
 });

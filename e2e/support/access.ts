@@ -4,6 +4,12 @@ import axe from 'axe-core';
 /** What axe finds wrong with the page as it stands, one line for each element. */
 export async function accessFaults(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
+  // A colour that is still fading in would be judged as it is.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every((each) => each.playState !== 'running' || each.effect?.getComputedTiming().endTime === Infinity),
+  );
   const { violations } = await page.evaluate(() => (window as unknown as { axe: typeof axe }).axe.run());
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }

@@ -5,7 +5,7 @@ export const SEATED: Location[] = ['home', 'chair'];
 export const ANYWHERE: Location[] = ['home', 'outdoors', 'gym'];
 export const INDOORS: Location[] = ['home', 'gym'];
 
-export const SIT_TALL = 'Sit tall on a firm chair that cannot roll, feet flat.';
+export const SIT_TALL = 'Sit tall on a firm chair or a braked wheelchair, feet flat on the floor.';
 export const SIT_FORWARD = 'Sit toward the front of a firm chair that cannot roll, feet flat.';
 export const SIT_ANYWHERE = 'Sit tall on a firm chair, or in a wheelchair with the brakes on.';
 export const STAND_TALL = 'Stand tall, feet hip-width apart and knees soft.';

@@ -35,7 +35,7 @@ export function CodeScreen(): ReactElement {
   const [problem, setProblem] = useState<string | null>(null);
   const signIn = useSignIn();
   const resend = useRequestCode();
-  if (!email) return <Redirect href="/welcome" />;
+  if (!email && signIn.isIdle) return <Redirect href="/welcome" />;
 
   const submit = (digits: string): void => {
     setProblem(codeProblem(digits));

@@ -1,6 +1,6 @@
 import type { Situation } from '@veteran-fitness/core/contract';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { SituationField, useSituationForm } from '@/components/situation/SituationField';
 import { Button } from '@/components/ui/Button';
 import { Notice, RequestError } from '@/components/ui/Notice';
@@ -19,6 +19,16 @@ export function OnboardingScreen(): ReactElement {
   const save = useSaveProfile();
   const fields = STEPS[step] ?? [];
   const isLast = step === STEPS.length - 1;
+
+  // Android's own back button would otherwise leave the app, and the answers with it.
+  useEffect(() => {
+    if (step === 0 || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep(step - 1);
+      return true;
+    });
+    return () => listener.remove();
+  }, [step]);
 
   const advance = async (): Promise<void> => {
     if (isLast) await handleSubmit((situation) => save.mutate(situation, { onSuccess: markOnboarded }))();

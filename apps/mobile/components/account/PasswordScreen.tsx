@@ -21,7 +21,7 @@ export function PasswordScreen(): ReactElement {
   const [shown, setShown] = useState(false);
   const signIn = useSignIn();
   const requestCode = useRequestCode();
-  if (!email) return <Redirect href="/welcome" />;
+  if (!email && signIn.isIdle) return <Redirect href="/welcome" />;
 
   const submit = handleSubmit((form) => signIn.mutate(form));
   return (

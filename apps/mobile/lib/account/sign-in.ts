@@ -1,8 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { SignInReply } from '@veteran-fitness/core/schemas/account';
 import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 import { api } from '@/lib/api/client';
 import { acceptSignIn, signOutLocally, useAuth } from '@/stores/auth';
+import { secretStorage } from './secret-storage';
 
 interface SignInProgress {
   /** Kept out of the route, and so out of browser history and logs. */
@@ -11,7 +13,16 @@ interface SignInProgress {
   delivery: string;
 }
 
-export const useSignInProgress = create<SignInProgress>(() => ({ email: '', delivery: '' }));
+const NOT_STARTED: SignInProgress = { email: '', delivery: '' };
+
+/** Stored, since a phone's browser may reload while the member is reading their mail. */
+export const useSignInProgress = create<SignInProgress>()(
+  persist(() => NOT_STARTED, {
+    name: 'sign-in',
+    version: 1,
+    storage: createJSONStorage(() => secretStorage),
+  }),
+);
 
 export function useRequestCode(): UseMutationResult<unknown, Error, string> {
   return useMutation({
@@ -29,7 +40,10 @@ export function useSignIn(): UseMutationResult<SignInReply, Error, Proof> {
       const { email } = useSignInProgress.getState();
       return (await api.post<SignInReply>(route, { email, ...proof })).data;
     },
-    onSuccess: acceptSignIn,
+    onSuccess: (reply) => {
+      acceptSignIn(reply);
+      useSignInProgress.setState(NOT_STARTED);
+    },
   });
 }
 
