@@ -1,18 +1,14 @@
 import axios from 'axios';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { SERVER_URL } from '@/lib/api/server-url';
 import { entitlements } from '@/lib/entitlements';
 import { localPushService } from '@/lib/push/local-push-service';
 import { acceptSignIn } from '@/stores/auth';
+import { PATIENCE, press, see, type } from '@/testing/actions';
 
 // Node's client takes the place of the phone's native one.
 global.WebSocket = require('../../../../node_modules/ws/index.js');
-
-const PATIENTLY = { timeout: 30_000 };
-const see = (text) => screen.findByText(text, {}, PATIENTLY);
-const press = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name }, PATIENTLY))[0]);
 
 async function newMember(profile) {
   const email = `${crypto.randomUUID()}@example.test`;
@@ -36,18 +32,28 @@ test('a member posts, likes, comments, chats and gets the notices that they allo
   renderRouter('./app', { initialUrl: '/community' });
   jest.useRealTimers();
 
-  await press('Write a post');
-  fireEvent.changeText(await screen.findByLabelText('Your post'), `Hello ${tag}`);
-  await press('Post');
+  await press('button', 'Write a post');
+  await type('Your post', `Hello ${tag}`);
+  await press('button', 'Post');
   await see(`Hello ${tag}`);
-  await press('Like, 0 likes');
-  await press('0 comments');
-  fireEvent.changeText(await screen.findByLabelText('Comment'), 'And good morning');
-  await press('Send');
+  // Other tests post to the same feed.
+  const ownPost = () =>
+    within(screen.getAllByTestId('post').find((row) => within(row).queryByText(`Hello ${tag}`)));
+  fireEvent.press(ownPost().getByRole('button', { name: 'Like, 0 likes' }));
+  fireEvent.press(ownPost().getByRole('button', { name: '0 comments' }));
+  await type('Comment', 'And good morning');
+  await press('button', 'Send');
   await see('And good morning');
   const post = (await ben.http.get('/posts')).data.items.find(({ body }) => body.includes(tag));
-  expect(post).toMatchObject({ like_count: 1, comment_count: 1 });
-  await press('Back');
+  await waitFor(
+    async () =>
+      expect((await ben.http.get(`/posts/${post.id}`)).data).toMatchObject({
+        like_count: 1,
+        comment_count: 1,
+      }),
+    PATIENCE,
+  );
+  await press('button', 'Back');
 
   const bensPhone = new WebSocket(`${SERVER_URL.replace('http', 'ws')}/chat`, ['bearer', ben.access_token]);
   bensPhone.onmessage = ({ data }) => {
@@ -56,11 +62,11 @@ test('a member posts, likes, comments, chats and gets the notices that they allo
     bensPhone.close();
   };
   await new Promise((resolve) => (bensPhone.onopen = resolve));
-  await press('Chat', 'tab');
-  fireEvent.changeText(await screen.findByLabelText('Message'), `Anyone there? ${tag}`);
-  await press('Send');
+  await press('tab', 'Chat');
+  await type('Message', `Anyone there? ${tag}`);
+  await press('button', 'Send');
   await see(`Right here ${tag}`);
-  await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''), PATIENTLY);
+  await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''), PATIENCE);
 
   act(() => {
     localPushService.fire({ id: crypto.randomUUID(), kind: 'reply', body: 'Ben replied.', post_id: post.id });
@@ -73,7 +79,7 @@ test('a member posts, likes, comments, chats and gets the notices that they allo
   });
   await see('Ben replied.');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Ben replied.');
-  await press('Dismiss notice');
+  await press('button', 'Dismiss notice');
   expect(screen.queryByText(/Ben replied|New milestone/)).toBeNull();
   expect(entitlements.isActive()).toBe(true);
 });

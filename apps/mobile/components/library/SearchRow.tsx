@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { FixedBar } from '@/components/ui/Text';
-import { useColors } from '@/lib/theme';
+import { BAR_GROWTH, BAR_SIZES, FixedBar } from '@/components/ui/Text';
+import { classes, useColors } from '@/lib/theme';
 import { useLibraryQuery } from '@/stores/library';
 
 const setSearch = (q: string): void => useLibraryQuery.setState({ q });
@@ -31,7 +31,12 @@ export function SearchRow({ onOpenFilters }: { onOpenFilters: () => void }): Rea
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          className="min-h-12 rounded-md border border-edge bg-card pl-10 pr-12 font-regular text-base text-ink"
+          maxFontSizeMultiplier={BAR_GROWTH}
+          className={classes(
+            'min-h-12 rounded-md border border-edge bg-card pl-10 font-regular text-base text-ink',
+            BAR_SIZES.strong,
+            q !== '' && 'pr-12',
+          )}
         />
         <View className="pointer-events-none absolute left-3">
           <Icon shape={Search} tone="muted" size={20} />

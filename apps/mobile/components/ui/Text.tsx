@@ -42,8 +42,8 @@ export type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof 
  */
 export const FixedBar = createContext(false);
 
-const BAR_GROWTH = 1.3;
-const BAR_SIZES: Partial<Record<NonNullable<TextProps['variant']>, string>> = {
+export const BAR_GROWTH = 1.3;
+export const BAR_SIZES: Partial<Record<NonNullable<TextProps['variant']>, string>> = {
   heading: 'web:text-[length:min(1.375rem,29px)] web:leading-tight',
   strong: 'web:text-[length:min(1.125rem,23px)] web:leading-snug',
   label: 'web:text-[length:min(1rem,21px)] web:leading-snug',
