@@ -6,15 +6,15 @@ import { AppFrame } from '@/components/navigation/AppFrame';
 import { PlainStack } from '@/components/navigation/PlainStack';
 import { MemberQueryProvider } from '@/lib/api/MemberQueryProvider';
 import { FONT_FILES } from '@/lib/theme/fonts';
-import { restoreSignIn, useAuth } from '@/stores/auth';
+import { restoreSignIn, useAccount } from '@/stores/auth';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
 
-export default function RootLayout(): ReactElement | null {
+export default function AppRoot(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const { ready: signInRead, account } = useAuth();
+  const { ready: signInRead, account } = useAccount();
   const ready = signInRead && (fontsLoaded || fontError !== null);
 
   useEffect(() => void restoreSignIn(), []);

@@ -15,7 +15,7 @@ interface AuthState {
   account: Account | null;
 }
 
-export const useAuth = create<AuthState>()(
+export const useAccount = create<AuthState>()(
   persist((): AuthState => ({ ready: false, account: null }), {
     name: 'account',
     version: 1,
@@ -26,28 +26,28 @@ export const useAuth = create<AuthState>()(
 );
 
 export async function restoreSignIn(): Promise<void> {
-  await useAuth.persist.rehydrate();
-  useAuth.setState({ ready: true });
+  await useAccount.persist.rehydrate();
+  useAccount.setState({ ready: true });
 }
 
 export function acceptSignIn(reply: SignInReply): void {
-  useAuth.setState({
+  useAccount.setState({
     account: { token: reply.access_token, userId: reply.user_id, hasProfile: reply.profile_exists },
   });
 }
 
 export function markOnboarded(): void {
-  useAuth.setState(({ account }) => ({ account: account && { ...account, hasProfile: true } }));
+  useAccount.setState(({ account }) => ({ account: account && { ...account, hasProfile: true } }));
 }
 
 /** Forgets the token, which returns the app to Welcome. */
 export function signOutLocally(): void {
-  useAuth.setState({ account: null });
+  useAccount.setState({ account: null });
 }
 
 /** For stores that must not show one member's state to the next. */
 export function whenMemberLeaves(forget: () => void): void {
-  useAuth.subscribe(({ account }, previous) => {
+  useAccount.subscribe(({ account }, previous) => {
     if (previous.account && previous.account.userId !== account?.userId) forget();
   });
 }

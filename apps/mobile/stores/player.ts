@@ -14,7 +14,7 @@ import {
 import { create } from 'zustand';
 import { newId } from '@/lib/new-id';
 import { durableStorage } from '@/lib/offline/storage';
-import { useAuth } from './auth';
+import { useAccount } from './auth';
 import { queueOf } from './queue';
 
 interface PlayerState {
@@ -103,7 +103,7 @@ export async function loadWorkout(userId: string, queued: readonly QueueEntry[])
   // The app can be killed after queueing a session and before forgetting its workout.
   const logged = queued.some(({ session }) => session.client_id === stored?.client_id);
   if (logged) await durableStorage.removeItem(keyOf(userId)).catch(ignore);
-  if (useAuth.getState().account?.userId !== userId) return;
+  if (useAccount.getState().account?.userId !== userId) return;
   usePlayer.setState({ userId });
   show(logged ? null : stored);
 }

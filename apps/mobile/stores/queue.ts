@@ -1,7 +1,7 @@
 import { SessionQueue, type QueueEntry } from '@veteran-fitness/core/workout';
 import { create } from 'zustand';
 import { durableStorage } from '@/lib/offline/storage';
-import { useAuth } from './auth';
+import { useAccount } from './auth';
 
 const NO_ENTRIES: QueueEntry[] = [];
 const queues = new Map<string, SessionQueue>();
@@ -24,7 +24,7 @@ export function queueOf(userId: string): SessionQueue {
 }
 
 function useUserId(): string {
-  return useAuth((state) => state.account?.userId ?? '');
+  return useAccount((state) => state.account?.userId ?? '');
 }
 
 export function useQueue(): SessionQueue {

@@ -11,7 +11,7 @@ import {
 } from '@mui/material';
 import {
   DIFFICULTY_LABELS,
-  formatDuration,
+  durationLabel,
   LOCATION_LABELS,
   type Situation,
 } from '@veteran-fitness/core/contract';
@@ -39,7 +39,7 @@ function Row({ routine, situation }: { routine: ResolvedRoutine; situation: Situ
           {routine.title}
         </Link>
         <Typography variant="body2" color="textSecondary">
-          {formatDuration(routine.total_sec)} · {DIFFICULTY_LABELS[routine.difficulty]}
+          {durationLabel(routine.total_sec)} · {DIFFICULTY_LABELS[routine.difficulty]}
         </Typography>
         <Stack direction="row" sx={{ mt: 0.5, gap: 0.5, flexWrap: 'wrap' }}>
           {cardReasons(fit).map(({ kind, label, met }) => (

@@ -2,7 +2,7 @@ import {
   CATEGORIES,
   CATEGORY_LABELS,
   DIFFICULTY_LABELS,
-  formatDuration,
+  durationLabel,
   VIDEO_KINDS,
 } from '@veteran-fitness/core/contract';
 import { equipmentSummary } from '@veteran-fitness/core/ranking';
@@ -55,7 +55,7 @@ export function ExerciseList(): ReactElement {
         <Column
           source="duration_sec"
           label="Length"
-          render={({ duration_sec }) => formatDuration(duration_sec)}
+          render={({ duration_sec }) => durationLabel(duration_sec)}
         />
         <Column label="Equipment" render={({ equipment }) => equipmentSummary(equipment)} />
         <Column label="Video" render={({ video_kind }) => VIDEO_STATES[video_kind ?? 'none']} />

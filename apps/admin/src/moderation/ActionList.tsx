@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import { PageHeading } from '../shared/PageHeading';
 import { GrowingList, PlainTable } from './GrowingList';
-import { formatTime, TARGET_NAMES } from './words';
+import { timeLabel, TARGET_NAMES } from './words';
 
 const Column = DataTable.Col<StaffAction>;
 
@@ -21,7 +21,7 @@ export function ActionList(): ReactElement {
       <PageHeading title="Record" about="What each moderator did, newest first." />
       <GrowingList whenEmpty="No moderator has done anything yet.">
         <PlainTable>
-          <Column label="When" render={({ created_at }) => formatTime(created_at)} />
+          <Column label="When" render={({ created_at }) => timeLabel(created_at)} />
           <Column label="Moderator" render={({ staff_email }) => staff_email ?? 'A deleted account'} />
           <Column
             label="What"

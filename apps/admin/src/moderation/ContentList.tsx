@@ -6,7 +6,7 @@ import { YesNoFilter } from '../shared/Filters';
 import { PageHeading } from '../shared/PageHeading';
 import { GrowingList, PlainTable } from './GrowingList';
 import { ToggleButton } from './ToggleButton';
-import { AS_WRITTEN, formatTime } from './words';
+import { AS_WRITTEN, timeLabel } from './words';
 
 const Column = DataTable.Col<Authored>;
 
@@ -26,7 +26,7 @@ function ContentList({ title }: { title: string }): ReactElement {
           <Column label="Author" render={({ author_name }) => author_name} sx={AS_WRITTEN} />
           <Column
             label="Written"
-            render={({ created_at }) => formatTime(created_at)}
+            render={({ created_at }) => timeLabel(created_at)}
             sx={{ whiteSpace: 'nowrap' }}
           />
           <Column

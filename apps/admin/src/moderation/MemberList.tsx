@@ -6,7 +6,7 @@ import { YesNoFilter } from '../shared/Filters';
 import { PageHeading } from '../shared/PageHeading';
 import { GrowingList, PlainTable } from './GrowingList';
 import { ToggleButton } from './ToggleButton';
-import { formatTime } from './words';
+import { timeLabel } from './words';
 
 const Column = DataTable.Col<StaffMember>;
 
@@ -24,7 +24,7 @@ export function MemberList(): ReactElement {
         <PlainTable>
           <Column label="Name" render={({ display_name }) => display_name} />
           <Column label="Role" render={({ role }) => role} sx={{ textTransform: 'capitalize' }} />
-          <Column label="Joined" render={({ created_at }) => formatTime(created_at)} />
+          <Column label="Joined" render={({ created_at }) => timeLabel(created_at)} />
           <Column
             label="Status"
             render={({ suspended }) => (suspended ? <Badge tone="error" label="Suspended" /> : 'Active')}

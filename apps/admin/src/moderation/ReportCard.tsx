@@ -6,7 +6,7 @@ import { api } from '../api/client';
 import { useAction } from '../api/use-action';
 import { Badge } from '../shared/Badge';
 import { Panel } from '../shared/Panel';
-import { AS_WRITTEN, formatTime, TARGET_NAMES } from './words';
+import { AS_WRITTEN, timeLabel, TARGET_NAMES } from './words';
 
 type Decision = ReportDecision['decision'];
 
@@ -67,7 +67,7 @@ export function ReportCard({
           <Typography key={report.id} component="li" sx={AS_WRITTEN}>
             {report.reason}{' '}
             <Typography component="span" variant="body2" color="textSecondary">
-              (<bdi>{report.reporter_name}</bdi>, {formatTime(report.created_at)})
+              (<bdi>{report.reporter_name}</bdi>, {timeLabel(report.created_at)})
             </Typography>
           </Typography>
         ))}

@@ -9,7 +9,7 @@ export const TARGET_NAMES: Record<StaffAction['target_type'], string> = {
 
 const TIME = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'short' });
 
-export const formatTime = (timestamp: string): string => TIME.format(new Date(timestamp));
+export const timeLabel = (timestamp: string): string => TIME.format(new Date(timestamp));
 
 /** Members' words keep their line breaks, and never widen the page. */
 export const AS_WRITTEN = { whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' } as const;

@@ -1,5 +1,5 @@
 import { Button } from '@mui/material';
-import { formatDuration, LIMITS, TEXT_RULES } from '@veteran-fitness/core/contract';
+import { durationLabel, LIMITS, TEXT_RULES } from '@veteran-fitness/core/contract';
 import type { Exercise, RoutineItem } from '@veteran-fitness/core/schemas/catalogue';
 import type { ReactElement } from 'react';
 import {
@@ -16,7 +16,7 @@ import { checkedText, chosen, wholeSeconds } from '../shared/validators';
 export const BLANK_ROUTINE = { title: '', items: [] };
 
 function describe({ title, duration_sec, vetted, published }: Exercise): string {
-  return `${title} (${formatDuration(duration_sec)}${vetted && published ? '' : ', not live'})`;
+  return `${title} (${durationLabel(duration_sec)}${vetted && published ? '' : ', not live'})`;
 }
 
 function countProblem(items: RoutineItem[]): string | undefined {

@@ -1,4 +1,4 @@
-import { DIFFICULTY_LABELS, formatDuration } from '@veteran-fitness/core/contract';
+import { DIFFICULTY_LABELS, durationLabel } from '@veteran-fitness/core/contract';
 import type { ReactElement } from 'react';
 import { DataTable, useListContext } from 'react-admin';
 import type { RoutineRecord } from '../api/library';
@@ -40,7 +40,7 @@ export function RoutineList(): ReactElement {
         whenEmpty='There are no routines yet. Choose "New routine" to add one.'
       >
         <Column label="Exercises" render={({ items }) => items.length} />
-        <Column source="total_sec" label="Length" render={({ total_sec }) => formatDuration(total_sec)} />
+        <Column source="total_sec" label="Length" render={({ total_sec }) => durationLabel(total_sec)} />
         <Column label="Difficulty" render={({ difficulty }) => DIFFICULTY_LABELS[difficulty]} />
         <Column label="Status" render={(routine) => <RoutineBadge routine={routine} />} />
       </LibraryList>

@@ -1,7 +1,7 @@
 import { Typography } from '@mui/material';
 import {
   DIFFICULTY_LABELS,
-  formatDuration,
+  durationLabel,
   joinWithAnd,
   LOCATION_LABELS,
   SESSION_LENGTHS,
@@ -51,7 +51,7 @@ export function RoutineSummary(): ReactNode {
   return (
     <Panel title="Total">
       <Typography role="status" variant="h1" component="p">
-        {formatDuration(total_sec)}
+        {durationLabel(total_sec)}
       </Typography>
       {steps.length > 0 && (
         <dl style={{ margin: 0 }}>

@@ -1,1 +1,1 @@
-export { ProgressScreen as default } from '@/components/progress/ProgressScreen';
+export { ProgressTab as default } from '@/components/progress/ProgressTab';

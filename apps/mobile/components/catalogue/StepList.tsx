@@ -1,4 +1,4 @@
-import { formatDuration } from '@veteran-fitness/core/contract';
+import { durationLabel } from '@veteran-fitness/core/contract';
 import type { Step } from '@veteran-fitness/core/ranking';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -27,8 +27,8 @@ export function StepList({ steps, noteFor }: StepListProps): ReactElement {
             <View className="shrink grow basis-[10rem] gap-0.5">
               <Text variant="strong">{`${position + 1}. ${step.exercise.title}`}</Text>
               <Text variant="detail" tone="muted">
-                {formatDuration(step.exercise.duration_sec)}
-                {step.rest_sec > 0 && `, then rest ${formatDuration(step.rest_sec)}`}
+                {durationLabel(step.exercise.duration_sec)}
+                {step.rest_sec > 0 && `, then rest ${durationLabel(step.rest_sec)}`}
               </Text>
               {noteFor?.(step, position)}
             </View>

@@ -2,7 +2,7 @@ import {
   CATEGORY_LABELS,
   countOf,
   DIFFICULTY_LABELS,
-  formatDuration,
+  durationLabel,
   wholeMinutes,
 } from '@veteran-fitness/core/contract';
 import { equipmentSummary, type Fit, type ResolvedItems } from '@veteran-fitness/core/ranking';
@@ -19,7 +19,7 @@ function equipmentInHand({ equipment }: Exercise | ResolvedItems, fit: Fit): str
 
 export function exerciseFacts(exercise: Exercise, fit: Fit): string {
   return factLine([
-    formatDuration(exercise.duration_sec),
+    durationLabel(exercise.duration_sec),
     DIFFICULTY_LABELS[exercise.difficulty],
     CATEGORY_LABELS[exercise.category],
     equipmentInHand(exercise, fit),

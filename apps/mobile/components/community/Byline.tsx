@@ -10,7 +10,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useAuth } from '@/stores/auth';
+import { useAccount } from '@/stores/auth';
 
 function whenWritten(time: string): string {
   if (isToday(time)) return format(time, "'Today', p");
@@ -32,7 +32,7 @@ interface BylineProps {
 /** Who wrote a post, comment or message and when, and whether it is hidden. */
 export function Byline({ item, type, onOptions }: BylineProps): ReactElement {
   const hasAvatar = useRoomForAvatar();
-  const isOwn = useAuth((state) => state.account?.userId === item.author_id);
+  const isOwn = useAccount((state) => state.account?.userId === item.author_id);
   return (
     <View className="flex-row items-center gap-3">
       {hasAvatar && <Avatar name={item.author_name} />}

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/States';
 import { loadMore } from '@/lib/community/paged';
 import { useFeed } from '@/lib/community/posts';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
-import { useAuth } from '@/stores/auth';
+import { useAccount } from '@/stores/auth';
 import { useIsOffline } from '@/stores/connection';
 import { MoreButton, RefreshError, Unavailable } from './ListParts';
 import { PostRow } from './PostRow';
@@ -29,7 +29,7 @@ export function FeedPage(): ReactElement {
   const list = useRef<FlashListRef<Post>>(null);
   const [buttonHeight, setButtonHeight] = useState(0);
 
-  const userId = useAuth((state) => state.account?.userId);
+  const userId = useAccount((state) => state.account?.userId);
   const ownNewestId = posts?.[0]?.author_id === userId ? posts?.[0]?.id : undefined;
   useEffect(() => {
     if (ownNewestId) list.current?.scrollToOffset({ offset: 0 });

@@ -10,7 +10,7 @@ import { LinkRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { deleteComment } from '@/lib/community/comments';
 import { deletePost } from '@/lib/community/posts';
-import { useAuth } from '@/stores/auth';
+import { useAccount } from '@/stores/auth';
 import { ListError } from './ListParts';
 import { ReportSheet } from './ReportSheet';
 
@@ -26,7 +26,7 @@ interface Options {
 /** Edit and Delete for the member's own words, and Report for anyone else's. */
 export function useOptions(onPostDeleted?: () => void): Options {
   const client = useQueryClient();
-  const userId = useAuth((state) => state.account?.userId);
+  const userId = useAccount((state) => state.account?.userId);
   const [target, setTarget] = useState<Target>();
   const close = (): void => setTarget(undefined);
 

@@ -1,4 +1,4 @@
-import { countOf, formatDuration } from '@veteran-fitness/core/contract';
+import { countOf, durationLabel } from '@veteran-fitness/core/contract';
 import {
   findRoutine,
   makeItFit,
@@ -77,7 +77,7 @@ function AdaptedCopy({
       <Facts {...routine} title={title} seconds={routine.total_sec} />
       <FitBadges fit={routineFit(routine, ranking.situation)} />
       <Notice
-        message={`${countOf(swaps.length, 'exercise')} swapped, none for a harder one. The original takes ${formatDuration(original.total_sec)}.`}
+        message={`${countOf(swaps.length, 'exercise')} swapped, none for a harder one. The original takes ${durationLabel(original.total_sec)}.`}
       />
       <Heading variant="subheading">Exercises, in order</Heading>
       <StepList

@@ -1,9 +1,4 @@
-import {
-  DIFFICULTY_LABELS,
-  formatDuration,
-  type Difficulty,
-  type Gear,
-} from '@veteran-fitness/core/contract';
+import { DIFFICULTY_LABELS, durationLabel, type Difficulty, type Gear } from '@veteran-fitness/core/contract';
 import { equipmentSummary } from '@veteran-fitness/core/ranking';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -23,7 +18,7 @@ interface FactsProps {
 /** The name of an exercise or routine, over its time, difficulty and equipment. */
 export function Facts({ title, seconds, difficulty, equipment }: FactsProps): ReactElement {
   const facts = [
-    { icon: Timer, words: formatDuration(seconds) },
+    { icon: Timer, words: durationLabel(seconds) },
     { icon: Gauge, words: DIFFICULTY_LABELS[difficulty] },
     { icon: Dumbbell, words: equipmentSummary(equipment) },
   ];

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { useProfile } from '@/lib/account/profile';
+import { useOwnProfile } from '@/lib/account/profile';
 import { DeleteAccountRow, SignOutButton } from './leaving';
 import { NoticeSwitch } from './NoticeSwitch';
 import { PasswordRow } from './PasswordRow';
@@ -56,7 +56,7 @@ function Settings({ profile }: { profile: Profile }): ReactElement {
 }
 
 export function ProfileScreen(): ReactElement {
-  const { data: profile, error, refetch } = useProfile();
+  const { data: profile, error, refetch } = useOwnProfile();
   return (
     <Screen title="Profile" action={<GetHelpButton />}>
       {profile ? <Settings profile={profile} /> : <PendingState error={error} onRetry={refetch} />}

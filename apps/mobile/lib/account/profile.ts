@@ -9,7 +9,7 @@ import type { Profile, ProfileChanges } from '@veteran-fitness/core/schemas/acco
 import { api } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/query-keys';
 
-export function useProfile(): UseQueryResult<Profile> {
+export function useOwnProfile(): UseQueryResult<Profile> {
   return useQuery({
     queryKey: queryKeys.profile,
     queryFn: async () => (await api.get<Profile>('/profile')).data,

@@ -3,7 +3,7 @@ import type { SignInReply } from '@veteran-fitness/core/schemas/account';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { api } from '@/lib/api/client';
-import { acceptSignIn, signOutLocally, useAuth } from '@/stores/auth';
+import { acceptSignIn, signOutLocally, useAccount } from '@/stores/auth';
 import { secretStorage } from './secret-storage';
 
 interface SignInProgress {
@@ -49,7 +49,7 @@ export function useSignIn(): UseMutationResult<SignInReply, Error, Proof> {
 
 /** Signs out at once, online or not, and asks the server to revoke the token. */
 export function signOut(): void {
-  const { account } = useAuth.getState();
+  const { account } = useAccount.getState();
   signOutLocally();
   if (!account) return;
   api

@@ -2,7 +2,7 @@ import { IsRestoringProvider, QueryClient, QueryClientProvider } from '@tanstack
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { forgetCachedData, openMemberData } from '@/lib/offline/member-data';
 import { keepAppOffline } from '@/lib/offline/service-worker';
-import { useAuth } from '@/stores/auth';
+import { useAccount } from '@/stores/auth';
 import { watchConnection } from '@/stores/connection';
 import { refusalOf } from './errors';
 
@@ -18,8 +18,8 @@ function createQueryClient(_userId: string | undefined): QueryClient {
 
 /** One query client per member, so that nothing cached crosses between accounts. It starts from their stored cache. */
 export function MemberQueryProvider({ children }: PropsWithChildren): ReactElement {
-  const userId = useAuth((state) => state.account?.userId);
-  const token = useAuth((state) => state.account?.token);
+  const userId = useAccount((state) => state.account?.userId);
+  const token = useAccount((state) => state.account?.token);
   const client = useMemo(() => createQueryClient(userId), [userId]);
   const [restoredClient, setRestoredClient] = useState<QueryClient>();
 

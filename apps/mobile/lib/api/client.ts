@@ -1,11 +1,11 @@
 import axios from 'axios';
-import { signOutLocally, useAuth } from '@/stores/auth';
+import { signOutLocally, useAccount } from '@/stores/auth';
 import { SERVER_URL } from './server-url';
 
 export const api = axios.create({ baseURL: SERVER_URL, timeout: 15_000 });
 
 function currentAuthorization(): string | undefined {
-  const { account } = useAuth.getState();
+  const { account } = useAccount.getState();
   return account ? `Bearer ${account.token}` : undefined;
 }
 

@@ -10,7 +10,7 @@ import type { Profile } from '@veteran-fitness/core/schemas/account';
 import type { Catalogue } from '@veteran-fitness/core/schemas/catalogue';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
-import { useProfile } from '@/lib/account/profile';
+import { useOwnProfile } from '@/lib/account/profile';
 import { useDeferredWhenHidden } from '@/lib/use-deferred-when-hidden';
 import { useToday } from '@/lib/use-today';
 import { useTodayOverride } from '@/stores/today';
@@ -40,7 +40,7 @@ export interface RankingState {
 
 /** The stored catalogue in the member's fit order. For screens: it looks for changes whenever one is shown. */
 export function useRanking(): RankingState {
-  const { data: profile, error: profileError, refetch: refetchProfile } = useProfile();
+  const { data: profile, error: profileError, refetch: refetchProfile } = useOwnProfile();
   const { data: curated, error: catalogueError, refetch: refetchCatalogue } = useCatalogue();
   const { data: personal, refetch: refetchPersonal } = usePersonalRoutines();
   const override = useDeferredWhenHidden(useTodayOverride((state) => state.override));

@@ -5,7 +5,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { api } from '@/lib/api/client';
 import { queryKeys } from '@/lib/api/query-keys';
-import { useAuth } from '@/stores/auth';
+import { useAccount } from '@/stores/auth';
 import { checkConnection, useIsOffline } from '@/stores/connection';
 import { chatLog } from './chat-log';
 import { connectChat, notConnected, type ChatConnection } from './chat-socket';
@@ -30,7 +30,7 @@ interface Chat {
 /** The room, live for as long as its screen is in view. */
 export function useChat(): Chat {
   const client = useQueryClient();
-  const { token, userId = '' } = useAuth((state) => state.account) ?? {};
+  const { token, userId = '' } = useAccount((state) => state.account) ?? {};
   const inView = useIsFocused();
   const offline = useIsOffline();
   const connection = useRef<ChatConnection>(undefined);

@@ -1,9 +1,9 @@
 import { NOTICE_SETTINGS } from '@veteran-fitness/core/contract';
 import type { Notice } from '@veteran-fitness/core/schemas/community';
 import { useEffect } from 'react';
-import { useProfile } from '@/lib/account/profile';
+import { useOwnProfile } from '@/lib/account/profile';
 import { api } from '@/lib/api/client';
-import { useAuth } from '@/stores/auth';
+import { useAccount } from '@/stores/auth';
 import { useIsOffline } from '@/stores/connection';
 import { receiveNotice, takeNotices, useNoticeStore } from '@/stores/notices';
 import { localPushService } from './local-push-service';
@@ -13,7 +13,7 @@ const push: PushService = localPushService;
 
 /** Registers this device and gathers notices, while a member is signed in and online. */
 export function usePush(): void {
-  const userId = useAuth((state) => state.account?.userId);
+  const userId = useAccount((state) => state.account?.userId);
   const offline = useIsOffline();
   useEffect(() => {
     if (!userId || offline) return;
@@ -28,7 +28,7 @@ export function usePush(): void {
 
 /** The newest notice that the member's settings allow. */
 export function useNextNotice(): Notice | undefined {
-  const { data: profile } = useProfile();
+  const { data: profile } = useOwnProfile();
   return useNoticeStore(({ waiting }) => waiting.find(({ kind }) => profile?.[NOTICE_SETTINGS[kind]]));
 }
 

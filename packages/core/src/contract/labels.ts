@@ -49,7 +49,7 @@ export const SITUATION_PROMPTS: Record<keyof Situation, string> = {
 };
 
 /** "45 sec", "2 min" or "1 min 30 sec". */
-export function formatDuration(totalSec: number): string {
+export function durationLabel(totalSec: number): string {
   const minutes = Math.floor(totalSec / 60);
   const seconds = totalSec % 60;
   if (minutes === 0) return `${seconds} sec`;

@@ -1,4 +1,4 @@
-import { CATEGORIES, countOf, DIFFICULTY_LABELS, formatDuration, GEAR, wholeMinutes } from '../contract';
+import { CATEGORIES, countOf, DIFFICULTY_LABELS, durationLabel, GEAR, wholeMinutes } from '../contract';
 import type { Gear, Situation } from '../contract';
 import type { Exercise } from '../schemas/catalogue';
 import { entryOf } from './lazy';
@@ -109,7 +109,7 @@ function cardSentence(title: string, length: string, item: Exercise | ResolvedIt
 
 /** What a screen reader says for an exercise's card. */
 export function exerciseSentence(exercise: Exercise, fit: Fit): string {
-  return cardSentence(exercise.title, formatDuration(exercise.duration_sec), exercise, fit);
+  return cardSentence(exercise.title, durationLabel(exercise.duration_sec), exercise, fit);
 }
 
 /** What a screen reader says for a routine's card. */

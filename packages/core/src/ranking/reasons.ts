@@ -1,4 +1,4 @@
-import { countOf, formatDuration, joinWithAnd, wholeMinutes } from '../contract';
+import { countOf, durationLabel, joinWithAnd, wholeMinutes } from '../contract';
 import type { Category, Gear, Location, Situation } from '../contract';
 import type { Exercise } from '../schemas/catalogue';
 import type { ResolvedItems } from './resolve';
@@ -71,7 +71,7 @@ export function routinePlaceWording(met: boolean, location: Location, routine: R
 }
 
 export function lengthWording(met: boolean, { session_minutes }: Situation, totalSec: number): Wording {
-  const takes = `It takes ${formatDuration(totalSec)}`;
+  const takes = `It takes ${durationLabel(totalSec)}`;
   const yours = `your ${countOf(session_minutes, 'minute')}`;
   if (met) {
     const nearness = totalSec === session_minutes * 60 ? 'just' : 'close to';

@@ -1,1 +1,1 @@
-export { LibraryLayout as default } from '@/components/library/LibraryLayout';
+export { LibraryTab as default } from '@/components/library/LibraryTab';

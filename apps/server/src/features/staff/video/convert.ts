@@ -1,5 +1,5 @@
 import { dirname, join } from 'node:path';
-import { formatDuration, LIMITS } from '@veteran-fitness/core/contract';
+import { durationLabel, LIMITS } from '@veteran-fitness/core/contract';
 import { invalid } from '../../../platform/errors';
 import { inputOnly, run } from './ffmpeg';
 
@@ -16,7 +16,7 @@ const DAMAGED = invalid(
 const TOO_SHORT = invalid('video', 'That is a still picture, or a video of under a second.', 'not_a_video');
 const TOO_LONG = invalid(
   'video',
-  `A video can last at most ${formatDuration(LIMITS.exerciseSec)}.`,
+  `A video can last at most ${durationLabel(LIMITS.exerciseSec)}.`,
   'video_too_long',
 );
 

@@ -5,7 +5,7 @@ import { CoachButton } from '@/components/navigation/CoachButton';
 import { TopTabPages } from '@/components/navigation/TopTabPages';
 import { Screen } from '@/components/ui/Screen';
 import { useRanking } from '@/lib/catalogue/use-ranking';
-import { FilterSheet } from './FilterSheet';
+import { LibraryFilters } from './LibraryFilters';
 import { SearchRow } from './SearchRow';
 import { EXERCISES, ROUTINES } from './shelves';
 
@@ -16,7 +16,7 @@ const PAGES = [
 // After the list has been drawn, and before a member can reach the search field.
 const INDEX_DELAY_MS = 150;
 
-export function LibraryLayout(): ReactElement {
+export function LibraryTab(): ReactElement {
   const [filtering, setFiltering] = useState(false);
   const ranking = useRanking().ranked?.ranking;
   const shelf = usePathname() === ROUTINES.path ? ROUTINES : EXERCISES;
@@ -32,7 +32,7 @@ export function LibraryLayout(): ReactElement {
       <SearchRow onOpenFilters={() => setFiltering(true)} />
       <TopTabPages pages={PAGES} />
       {filtering && ranking && (
-        <FilterSheet shelf={shelf} ranking={ranking} onClose={() => setFiltering(false)} />
+        <LibraryFilters shelf={shelf} ranking={ranking} onClose={() => setFiltering(false)} />
       )}
     </Screen>
   );

@@ -31,7 +31,7 @@ function Days({ progress, today }: { progress: Progress | undefined; today: stri
   );
 }
 
-export function ProgressScreen(): ReactElement {
+export function ProgressTab(): ReactElement {
   const { data: progress, error, refetch } = useProgress();
   const today = useToday();
   return (

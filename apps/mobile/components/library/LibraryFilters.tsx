@@ -3,7 +3,7 @@ import {
   countOf,
   DIFFICULTY_LABELS,
   EQUIPMENT_LABELS,
-  formatDuration,
+  durationLabel,
 } from '@veteran-fitness/core/contract';
 import {
   DURATION_LIMITS,
@@ -32,14 +32,14 @@ const ANY_LENGTH = 0;
 
 const setFilters = (filters: Filters): void => useLibraryQuery.setState({ filters });
 
-interface FilterSheetProps {
+interface LibraryFiltersProps {
   shelf: Shelf;
   ranking: Ranking;
   onClose: () => void;
 }
 
 /** Each choice applies at once, and shows how many results it gives. */
-export function FilterSheet({ shelf, ranking, onClose }: FilterSheetProps): ReactElement {
+export function LibraryFilters({ shelf, ranking, onClose }: LibraryFiltersProps): ReactElement {
   const { q, filters } = useLibraryQuery();
   const counts = shelf.counts(ranking, { q, ...filters });
   const countWith = (changes: Partial<Filters>): number =>
@@ -49,7 +49,7 @@ export function FilterSheet({ shelf, ranking, onClose }: FilterSheetProps): Reac
     { value: ANY_LENGTH, label: 'Any', hint: `(${countWith({ max_sec: null })})` },
     ...DURATION_LIMITS.map((value) => ({
       value,
-      label: formatDuration(value),
+      label: durationLabel(value),
       hint: `(${counts.max_sec[value]})`,
     })),
   ];
