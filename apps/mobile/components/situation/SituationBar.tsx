@@ -1,7 +1,7 @@
 import type { Situation } from '@veteran-fitness/core/contract';
 import { changesInForce, changeToday, quickChanges, rankedFor } from '@veteran-fitness/core/ranking';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { factLine } from '@/components/catalogue/facts';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +21,7 @@ interface SituationBarProps extends Ranked {
 }
 
 /** Says what the lists are ranked for, and changes that for today alone. */
-export function SituationBar({
+export const SituationBar = memo(function SituationBar({
   ranking: { situation },
   profile,
   compact = false,
@@ -95,4 +95,4 @@ export function SituationBar({
       )}
     </View>
   );
-}
+});
