@@ -1,13 +1,17 @@
-import SearchableMap from 'minisearch/SearchableMap';
 import { entryOf } from './lazy';
 import { singularsOf } from './spelling';
 import type { WordIndex } from './word-index';
 
 const SHORTEST_WORD_WITH_A_SLIP = 4;
-// As long as "skullcrushers". People don't close up longer pairs, and those would fill most of the tree.
+// As long as "skullcrushers". People don't close up longer pairs, and those would fill most of the map.
 const LONGEST_PAIR = 13;
 
-type Spellings = SearchableMap<'start' | 'whole'>;
+interface Spellings {
+  kinds: Map<string, 'start' | 'whole'>;
+  /** Every letter that they use. */
+  letters: string[];
+}
+
 const spellingsByIndex = new WeakMap<WordIndex, Spellings>();
 
 function gatherSpellings({ byWord, followers }: WordIndex): Spellings {
@@ -23,7 +27,7 @@ function gatherSpellings({ byWord, followers }: WordIndex): Spellings {
       if (pair.length <= LONGEST_PAIR) spellings.set(pair, 'whole');
     }
   });
-  return SearchableMap.from(spellings);
+  return { kinds: spellings, letters: Array.from(new Set(Array.from(byWord.keys()).join(''))) };
 }
 
 /**
@@ -34,14 +38,22 @@ export function spellingsOf(index: WordIndex): Spellings {
   return entryOf(spellingsByIndex, index, () => gatherSpellings(index));
 }
 
-function oneSlipFrom(typed: string, spellings: Spellings): string[] {
-  const nearby = Array.from(spellings.fuzzyGet(typed, 1).keys());
-  // The library counts a swap as two edits.
-  for (let at = 1; at < typed.length; at++) {
-    const swapped = typed.slice(0, at - 1) + typed[at] + typed[at - 1] + typed.slice(at + 1);
-    if (spellings.has(swapped)) nearby.push(swapped);
+/** Tries each slip in turn. Without a JIT that is several times quicker than MiniSearch's fuzzy look-up, which also misses swaps. */
+function oneSlipFrom(typed: string, { kinds, letters }: Spellings): string[] {
+  const nearby = new Set<string>();
+  for (let at = 0; at <= typed.length; at++) {
+    const before = typed.slice(0, at);
+    const from = typed.slice(at);
+    const after = typed.slice(at + 1);
+    const tries = [before + after, before + after.charAt(0) + from.charAt(0) + after.slice(1)];
+    for (let index = 0; index < letters.length; index++) {
+      const start = before + letters[index];
+      tries.push(start + after, start + from);
+    }
+    for (let index = 0; index < tries.length; index++)
+      if (kinds.has(tries[index]!)) nearby.add(tries[index]!);
   }
-  return nearby;
+  return Array.from(nearby);
 }
 
 /** What the member may have meant, had one letter not been wrong, missing, extra or swapped. */
@@ -52,7 +64,7 @@ export function correctionsOf(index: WordIndex, typed: string): string[] {
       const spellings = spellingsOf(index);
       // Once an ending is taken off, what is left has to be a whole word, not just the start of one.
       return oneSlipFrom(form, spellings).filter(
-        (spelling) => form === typed || spellings.get(spelling) === 'whole',
+        (spelling) => form === typed || spellings.kinds.get(spelling) === 'whole',
       );
     });
 }
