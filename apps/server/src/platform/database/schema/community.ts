@@ -40,7 +40,7 @@ export const posts = pgTable(
     kind: text({ enum: POST_KINDS }).notNull().default('text'),
     milestone_type: text({ enum: MILESTONE_TYPES }),
     milestone_value: integer(),
-    /** Both counts are kept by triggers.sql through every insert, delete, hide and cascade. Never set them. */
+    /** Both counts are kept by triggers through every insert, delete, hide and cascade. Never set them. */
     like_count: integer().notNull().default(0),
     comment_count: integer().notNull().default(0),
     edited_at: instant(),

@@ -7,7 +7,7 @@ export const installation = pgTable('installation', {
   mode: text({ enum: ['local', 'production'] }).notNull(),
   /** Signs media addresses, alike in every server process. */
   secret: text().notNull(),
-  /** triggers.sql replaces it as any write to an exercise or a curated routine commits. */
+  /** A trigger replaces it as any write to an exercise or a curated routine commits. */
   catalogue_version: uuid().notNull().defaultRandom(),
 });
 
