@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import { button } from '.';
+import { shownRows } from './lists';
 
 export { commentOn, postBy } from '../../apps/server/src/features/community/testing/writing';
 
 /** The posts, comments or messages with that text, on the page that is showing. */
 export const rows = (page: Page, kind: 'post' | 'comment' | 'message', hasText?: string | RegExp) =>
-  page.locator(`[data-testid="${kind}"]:not([inert] *)`).filter({ hasText });
+  shownRows(page, kind).filter({ hasText });
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 

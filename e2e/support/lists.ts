@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 /** The rows of the page that is showing; tabs that were left stay mounted. */
-export const shownRows = (page: Page, testId: 'exercise-row' | 'routine-card') =>
-  page.locator(`[data-testid="${testId}"]:not([inert] *)`);
+const shown = (testId: string) => `[data-testid="${testId}"]:not([inert] *)`;
+export const shownRows = (page: Page, testId: string) => page.locator(shown(testId));
 
 /** Scrolls a list from top to end, and returns what a screen reader says for each row, in order on the screen. */
 export async function readList(page: Page, testId: 'exercise-row' | 'routine-card', most = Infinity) {
@@ -31,7 +31,7 @@ export async function readList(page: Page, testId: 'exercise-row' | 'routine-car
       }
       return [...seen].slice(0, most);
     },
-    { selector: `[data-testid="${testId}"]:not([inert] *)`, most },
+    { selector: shown(testId), most },
   );
 }
 

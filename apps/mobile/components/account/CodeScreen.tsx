@@ -32,14 +32,15 @@ function renderDigit({ index, symbol, isFocused }: RenderCellOptions): ReactElem
 export function CodeScreen(): ReactElement {
   const { email, delivery } = useSignInProgress();
   const [code, setCode] = useState('');
-  const [problem, setProblem] = useState<string | null>(null);
+  const [triedTooSoon, setTriedTooSoon] = useState(false);
   const signIn = useSignIn();
   const resend = useRequestCode();
   if (!email && signIn.isIdle) return <Redirect href="/welcome" />;
 
   const submit = (digits: string): void => {
-    setProblem(codeProblem(digits));
-    if (!codeProblem(digits) && !signIn.isPending) signIn.mutate({ code: digits });
+    const incomplete = codeProblem(digits) !== null;
+    setTriedTooSoon(incomplete);
+    if (!incomplete && !signIn.isPending) signIn.mutate({ code: digits });
   };
   const type = (typed: string): void => {
     const digits = cleanCode(typed).slice(0, LIMITS.signInCodeDigits);
@@ -71,7 +72,7 @@ export function CodeScreen(): ReactElement {
         rootStyle={{ gap: 6 }}
         renderCell={renderDigit}
       />
-      <FieldError message={codeProblem(code) ? (problem ?? undefined) : undefined} />
+      <FieldError message={(triedTooSoon && codeProblem(code)) || undefined} />
       <RequestError error={signIn.error ?? resend.error} />
       {resend.isSuccess && !signIn.error && <Notice kind="success" message="A new code is on its way." />}
       <Button label="Sign in" size="large" busy={signIn.isPending} onPress={() => submit(code)} />

@@ -8,7 +8,6 @@ import { Text, type Tone } from './Text';
 const LOOKS = {
   outline: { box: 'border-line', tone: 'muted' },
   tint: { box: 'border-transparent bg-tint', tone: 'accent' },
-  filled: { box: 'border-transparent bg-accent', tone: 'on-accent' },
   caution: { box: 'border-warning', tone: 'warning' },
   warning: { box: 'border-transparent bg-warning', tone: 'on-accent' },
 } satisfies Record<string, { box: string; tone: Tone }>;

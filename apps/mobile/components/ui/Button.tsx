@@ -9,7 +9,6 @@ import { Touchable, type TouchableProps } from './Touchable';
 const LOOKS = {
   filled: { box: 'bg-accent', tone: 'on-accent' },
   outline: { box: 'border border-edge', tone: 'ink' },
-  quiet: { box: 'bg-fill', tone: 'ink' },
   ghost: { box: 'px-2', tone: 'accent' },
   danger: { box: 'bg-danger', tone: 'on-accent' },
 } satisfies Record<string, { box: string; tone: Tone }>;

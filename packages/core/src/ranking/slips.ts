@@ -38,7 +38,7 @@ export function spellingsOf(index: WordIndex): Spellings {
   return entryOf(spellingsByIndex, index, () => gatherSpellings(index));
 }
 
-/** Tries each slip in turn. Without a JIT that is several times quicker than MiniSearch's fuzzy look-up, which also misses swaps. */
+/** Tries each slip in turn. Without a JIT that is quicker than MiniSearch's fuzzy look-up, which also misses swaps. */
 function oneSlipFrom(typed: string, { kinds, letters }: Spellings): string[] {
   const nearby = new Set<string>();
   for (let at = 0; at <= typed.length; at++) {
